@@ -1,0 +1,92 @@
+"""Production settings. docs/deployment.md describes each environment variable."""
+
+from datetime import timedelta
+from pathlib import Path
+from zoneinfo import ZoneInfo
+
+import django_stubs_ext
+import environ
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY = env.str("SECRET_KEY")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+REDIS_URL = env.str("REDIS_URL")
+COMPOUND_NAME: str = env.str("COMPOUND_NAME", default="Geeran")
+COMPOUND_TIME_ZONE = ZoneInfo(env.str("COMPOUND_TIME_ZONE", default="Africa/Cairo"))
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "drf_spectacular",
+    "geeran.common",
+    "geeran.accounts",
+    "geeran.notifications",
+    "geeran.units",
+    "geeran.gate",
+    "geeran.administration",
+]
+# The API has no cookies, forms or HTML, so the session, CSRF and frame middleware have nothing to protect.
+MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+ROOT_URLCONF = "config.urls"
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+
+# Arithmetic on two datetimes of one DST zone ignores the offset change, so the server computes in UTC.
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES["default"]["CONN_MAX_AGE"] = None
+DATABASES["default"]["OPTIONS"] = {
+    "connect_timeout": 3,
+    "server_side_binding": True,
+    "prepare_threshold": 2,
+    **DATABASES["default"].get("OPTIONS", {}),
+}
+
+vars().update(env.email("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Geeran <no-reply@localhost>")
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["geeran.accounts.authentication.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["geeran.accounts.permissions.HasActionRole"],
+    "DEFAULT_PARSER_CLASSES": ["geeran.common.parsers.BoundedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PAGINATION_CLASS": "geeran.common.pagination.ForwardCursorPagination",
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "geeran.common.error_responses.handle_exception",
+    "NUM_PROXIES": 1,
+    "UNAUTHENTICATED_USER": None,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+# The session row decides when a token stops working; see geeran.accounts.sessions.
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=3650)}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Geeran API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": ["geeran.common.openapi.add_shared_conventions"],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    # Refusals are routine, and their paths can hold a pass ID.
+    "loggers": {"django.request": {"level": "ERROR"}},
+}

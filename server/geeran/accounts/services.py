@@ -1,0 +1,25 @@
+from django.db import transaction
+
+from geeran.accounts.models import Role, User, UserStatus
+from geeran.accounts.reasons import AccountReason
+from geeran.common.errors import RefusalError
+
+
+@transaction.atomic
+def create_employee(*, email: str, full_name: str, role: Role, phone: str = "") -> User:
+    """Create a guard or staff account. An address that has signed in but never registered is taken over."""
+    user, _ = User.objects.select_for_update().get_or_create(email=email)
+    if user.status != UserStatus.PENDING or user.full_name:
+        raise RefusalError(AccountReason.EMAIL_TAKEN, field="email")
+    user.full_name = full_name
+    user.phone = phone
+    user.role = role
+    user.status = UserStatus.APPROVED
+    user.save()
+    return user
+
+
+def update_profile(*, user: User, changes: dict[str, str]) -> None:
+    for field_name, value in changes.items():
+        setattr(user, field_name, value)
+    user.save(update_fields=changes.keys())

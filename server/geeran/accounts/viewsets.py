@@ -1,0 +1,51 @@
+from collections.abc import Callable, Set
+from typing import Any, TypeVar, cast
+
+from django.db.models import Model, QuerySet
+from rest_framework import status
+from rest_framework.response import Response
+from rest_framework.viewsets import GenericViewSet
+
+from geeran.accounts.models import Role, Session, User
+from geeran.common.idempotency import create_once
+from geeran.common.serializers import Serializer
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+class ApiViewSet(GenericViewSet[ModelT]):
+    """A view validates, calls a service and serializes. get_queryset() returns what the caller may see."""
+
+    roles: dict[str, Set[Role]] = {}
+    # The actions that stay open to pending, rejected and disabled accounts.
+    unapproved_actions: Set[str] = frozenset()
+    lookup_value_regex = "[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}"
+
+    @property
+    def user(self) -> User:
+        return cast(User, self.request.user)
+
+    @property
+    def session(self) -> Session:
+        return cast(Session, self.request.auth)
+
+    def validate_body(self, serializer_class: type[Serializer]) -> dict[str, Any]:
+        serializer = serializer_class(data=self.request.data, partial=self.request.method == "PATCH")
+        serializer.is_valid(raise_exception=True)
+        return dict(serializer.validated_data)
+
+    def validate_query(self, serializer_class: type[Serializer]) -> dict[str, Any]:
+        serializer = serializer_class(data=self.request.query_params.dict())
+        serializer.is_valid(raise_exception=True)
+        return dict(serializer.validated_data)
+
+    def build_response(self, record: object) -> Response:
+        return Response(self.get_serializer(record).data)
+
+    def build_page_response(self, queryset: QuerySet[Any]) -> Response:
+        return self.get_paginated_response(self.get_serializer(self.paginate_queryset(queryset), many=True).data)
+
+    def build_created_response(self, create_record: Callable[[], ModelT]) -> Response:
+        """Run `create_record` at most once for the request's Idempotency-Key."""
+        record = create_once(self.request, create_record, self.get_queryset)
+        return Response(self.get_serializer(record).data, status=status.HTTP_201_CREATED)

@@ -1,0 +1,55 @@
+from datetime import timedelta
+
+from django.conf import settings
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from geeran.accounts.models import Language, User
+from geeran.accounts.serializers import UserSerializer
+from geeran.common import fields
+from geeran.common.compound_time import get_compound_now
+from geeran.common.serializers import Serializer
+from geeran.units.selectors import list_owned_units
+from geeran.units.serializers import RegistrationSerializer, UnitSerializer
+
+
+class AccountSerializer(UserSerializer):
+    """The caller, with all that the app needs to choose and draw its first screen."""
+
+    language = serializers.ChoiceField(Language.choices)
+    units = serializers.SerializerMethodField()
+    latestRegistration = serializers.SerializerMethodField("get_latest_registration")
+    compoundName = serializers.SerializerMethodField("get_compound_name")
+    utcOffsetMinutes = serializers.SerializerMethodField("get_utc_offset_minutes")
+
+    @extend_schema_field(UnitSerializer(many=True))
+    def get_units(self, user: User) -> object:
+        return UnitSerializer(list_owned_units(user), many=True).data
+
+    @extend_schema_field(RegistrationSerializer(allow_null=True))
+    def get_latest_registration(self, user: User) -> object:
+        registration = user.registrations.order_by("created_at").last()
+        return RegistrationSerializer(registration).data if registration else None
+
+    def get_compound_name(self, user: User) -> str:
+        return settings.COMPOUND_NAME
+
+    def get_utc_offset_minutes(self, user: User) -> int:
+        return (get_compound_now().utcoffset() or timedelta()) // timedelta(minutes=1)
+
+
+class UpdateAccountSerializer(Serializer):
+    fullName = fields.FullNameField(source="full_name")
+    phone = fields.PhoneField()
+    language = serializers.ChoiceField(Language.choices)
+
+
+class SignInSerializer(Serializer):
+    token = serializers.CharField()
+    user = AccountSerializer()
+
+
+class QueueCountsSerializer(Serializer):
+    """How many records wait for staff in each tab of the console."""
+
+    registrations = serializers.IntegerField()

@@ -1,0 +1,3 @@
+from tests.access import PUBLIC
+
+ROUTE_ACCESS = {"GET /health": PUBLIC}

@@ -1,0 +1,141 @@
+from datetime import datetime
+
+from django.db import models
+from django.utils import timezone
+
+from geeran.accounts.models import User
+from geeran.common.models import Record
+from geeran.units.models import Unit
+
+
+class PassKind(models.TextChoices):
+    OWNER = "owner"
+    VISITOR = "visitor"
+    TENANT = "tenant"
+
+
+class PassStatus(models.TextChoices):
+    ACTIVE = "active"
+    USED = "used"
+    EXPIRED = "expired"
+    REVOKED = "revoked"
+
+
+class Relation(models.TextChoices):
+    RELATIVE = "relative"
+    GUEST = "guest"
+
+
+class GatePass(models.Model):
+    id = models.TextField(primary_key=True)
+    kind = models.TextField(choices=PassKind)
+    unit = models.ForeignKey(Unit, models.PROTECT, related_name="passes", db_index=False)
+    issuer = models.ForeignKey(User, models.PROTECT, related_name="issued_passes")
+    # Empty on an owner pass, whose holder is the issuer.
+    holder_name = models.TextField(default="")
+    relation = models.TextField(choices=Relation, null=True)
+    party_size = models.PositiveSmallIntegerField(default=1)
+    valid_from = models.DateTimeField()
+    # Null on an owner pass, where each QR code has its own expiry.
+    valid_to = models.DateTimeField(null=True)
+    multi_entry = models.BooleanField(default=True)
+    # Never stores EXPIRED; current_status derives it.
+    status = models.TextField(choices=PassStatus, default=PassStatus.ACTIVE)
+    secret = models.TextField()
+    last_entry_at = models.DateTimeField(null=True)
+    is_inside = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [models.Index(fields=["unit", "kind", "-created_at"], name="pass_by_unit")]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["issuer", "unit"],
+                condition=models.Q(kind="owner", status="active"),
+                name="one_active_owner_pass",
+            )
+        ]
+
+    def has_ended(self, now: datetime) -> bool:
+        return self.valid_to is not None and self.valid_to <= now
+
+    @property
+    def current_status(self) -> str:
+        is_expired = self.status == PassStatus.ACTIVE and self.has_ended(timezone.now())
+        return PassStatus.EXPIRED if is_expired else self.status
+
+
+class TemporaryPassId(models.Model):
+    """The ID that a guard can type for an owner. It expires with the QR code that it was issued with."""
+
+    id = models.TextField(primary_key=True)
+    gate_pass = models.ForeignKey(GatePass, models.CASCADE, related_name="temporary_ids")
+    expires_at = models.DateTimeField()
+
+
+class Tenant(Record):
+    unit = models.ForeignKey(Unit, models.PROTECT, related_name="tenants")
+    name = models.TextField()
+    phone = models.TextField()
+    lease_start = models.DateField()
+    lease_end = models.DateField()
+    gate_pass = models.OneToOneField(GatePass, models.PROTECT, related_name="tenant")
+
+
+class Direction(models.TextChoices):
+    IN = "in"
+    OUT = "out"
+
+
+class ScanMethod(models.TextChoices):
+    QR = "qr"
+    TYPED = "typed"
+
+
+class ScanResult(models.TextChoices):
+    OK = "ok"
+    DENIED = "denied"
+
+
+class DenialReason(models.TextChoices):
+    INVALID_CODE = "invalid_code"
+    REVOKED = "revoked"
+    ALREADY_USED = "already_used"
+    EXPIRED = "expired"
+    NOT_YET_VALID = "not_yet_valid"
+
+
+class GateEvent(Record):
+    """One scan, and the direction if the guard recorded one. It keeps the holder as the guard saw them."""
+
+    guard = models.ForeignKey(User, models.PROTECT, related_name="gate_events", db_index=False)
+    method = models.TextField(choices=ScanMethod)
+    reason = models.TextField(choices=DenialReason, null=True)
+    direction = models.TextField(choices=Direction, null=True)
+    gate_pass = models.ForeignKey(GatePass, models.PROTECT, null=True, related_name="events")
+    unit = models.ForeignKey(Unit, models.PROTECT, null=True, related_name="gate_events", db_index=False)
+    holder_kind = models.TextField(choices=PassKind, null=True)
+    holder_name = models.TextField(null=True)
+    party_size = models.PositiveSmallIntegerField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["-created_at"], name="gate_event_by_time"),
+            models.Index(fields=["guard", "-created_at"], name="gate_event_by_guard"),
+            models.Index(fields=["unit", "-created_at"], name="gate_event_by_unit"),
+        ]
+
+    @property
+    def result(self) -> ScanResult:
+        return ScanResult.DENIED if self.reason else ScanResult.OK
+
+    @property
+    def can_record_entry(self) -> bool:
+        return self.direction is None and self.reason is None
+
+    @property
+    def can_record_exit(self) -> bool:
+        """A visitor or tenant who is inside can leave on a pass that no longer admits them."""
+        if self.direction is not None or self.gate_pass is None:
+            return False
+        return self.reason is None or self.gate_pass.is_inside

@@ -1,0 +1,161 @@
+"""Checks a code at the gate and records the entry or exit that follows."""
+
+import math
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Subquery, TextField, Value
+from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from geeran.accounts.models import User
+from geeran.common.errors import CommonReason, RefusalError
+from geeran.gate.models import (
+    DenialReason,
+    Direction,
+    GateEvent,
+    GatePass,
+    PassKind,
+    PassStatus,
+    ScanMethod,
+    TemporaryPassId,
+)
+from geeran.gate.payloads import is_payload_authentic, parse_payload
+from geeran.gate.reasons import GateReason
+from geeran.notifications.models import NotificationKind
+from geeran.notifications.services import notify_users
+
+RECORDING_TIMEOUT = timedelta(minutes=2)
+TYPED_FAILURE_PERIOD = timedelta(minutes=5)
+MAX_TYPED_FAILURE_COUNT = 10
+
+
+def find_status_denial(gate_pass: GatePass) -> DenialReason | None:
+    if gate_pass.status == PassStatus.REVOKED or not gate_pass.issuer.is_approved:
+        return DenialReason.REVOKED
+    if gate_pass.status == PassStatus.USED:
+        return DenialReason.ALREADY_USED
+    return None
+
+
+def find_window_denial(gate_pass: GatePass, code_expires_at: datetime | None) -> DenialReason | None:
+    now = timezone.now()
+    if gate_pass.has_ended(now) or (code_expires_at is not None and code_expires_at <= now):
+        return DenialReason.EXPIRED
+    if now < gate_pass.valid_from:
+        return DenialReason.NOT_YET_VALID
+    return None
+
+
+def log_invalid_code(*, guard: User, method: ScanMethod) -> GateEvent:
+    return GateEvent.objects.create(guard=guard, method=method, reason=DenialReason.INVALID_CODE)
+
+
+def log_scan(*, guard: User, method: ScanMethod, gate_pass: GatePass, code_expires_at: datetime | None) -> GateEvent:
+    return GateEvent.objects.create(
+        guard=guard,
+        method=method,
+        reason=find_status_denial(gate_pass) or find_window_denial(gate_pass, code_expires_at),
+        gate_pass=gate_pass,
+        unit=gate_pass.unit,
+        holder_kind=gate_pass.kind,
+        holder_name=gate_pass.issuer.full_name if gate_pass.kind == PassKind.OWNER else gate_pass.holder_name,
+        party_size=gate_pass.party_size,
+    )
+
+
+def scan_payload(*, guard: User, payload: str) -> GateEvent:
+    claims = parse_payload(payload)
+    if claims is None:
+        return log_invalid_code(guard=guard, method=ScanMethod.QR)
+    gate_pass = GatePass.objects.select_related("unit", "issuer").filter(id=claims.pass_id).first()
+    if gate_pass is None or not is_payload_authentic(payload, gate_pass=gate_pass, expires_at=claims.expires_at):
+        return log_invalid_code(guard=guard, method=ScanMethod.QR)
+    return log_scan(guard=guard, method=ScanMethod.QR, gate_pass=gate_pass, code_expires_at=claims.expires_at)
+
+
+def check_typed_failure_limit(guard: User) -> None:
+    period_start = timezone.now() - TYPED_FAILURE_PERIOD
+    failures = guard.gate_events.filter(
+        method=ScanMethod.TYPED, reason=DenialReason.INVALID_CODE, created_at__gt=period_start
+    )
+    failure_times = list(failures.order_by("created_at").values_list("created_at", flat=True))
+    if len(failure_times) >= MAX_TYPED_FAILURE_COUNT:
+        wait_seconds = math.ceil((failure_times[0] - period_start).total_seconds())
+        raise RefusalError(CommonReason.RATE_LIMITED, retry_after_seconds=wait_seconds)
+
+
+def scan_typed_id(*, guard: User, typed_id: str) -> GateEvent:
+    """`typed_id` is the ID of a visitor or tenant pass, or an owner's temporary ID."""
+    check_typed_failure_limit(guard)
+    temporary_ids = TemporaryPassId.objects.filter(id=typed_id)
+    gate_pass = (
+        GatePass.objects.select_related("unit", "issuer")
+        .filter(id=Coalesce(Subquery(temporary_ids.values("gate_pass_id")), Value(typed_id), output_field=TextField()))
+        .annotate(code_expires_at=Subquery(temporary_ids.values("expires_at")))
+        .first()
+    )
+    # An owner's permanent ID can be read from any old screenshot of the QR code.
+    if gate_pass is None or (gate_pass.kind == PassKind.OWNER and gate_pass.id == typed_id):
+        return log_invalid_code(guard=guard, method=ScanMethod.TYPED)
+    return log_scan(
+        guard=guard, method=ScanMethod.TYPED, gate_pass=gate_pass, code_expires_at=gate_pass.code_expires_at
+    )
+
+
+def admit_holder(gate_pass: GatePass) -> None:
+    gate_pass.last_entry_at = timezone.now()
+    gate_pass.is_inside = gate_pass.kind != PassKind.OWNER
+    if not gate_pass.multi_entry:
+        gate_pass.status = PassStatus.USED
+    gate_pass.save(update_fields=["last_entry_at", "is_inside", "status"])
+    if gate_pass.kind == PassKind.VISITOR:
+        notify_users(
+            user_ids=[gate_pass.issuer_id],
+            kind=NotificationKind.PERMIT_USED,
+            record_id=gate_pass.id,
+            parameters={"name": gate_pass.holder_name},
+        )
+
+
+def record_entry(event: GateEvent, gate_pass: GatePass) -> None:
+    """Leaves `event.direction` empty if the entry is denied. The QR code's own expiry is not checked again."""
+    event.reason = event.reason or find_status_denial(gate_pass)
+    if event.reason is None:
+        event.direction = Direction.IN
+        admit_holder(gate_pass)
+    event.save(update_fields=["reason", "direction"])
+
+
+def record_exit(event: GateEvent, gate_pass: GatePass) -> None:
+    if event.can_record_exit:
+        event.direction = Direction.OUT
+        event.save(update_fields=["direction"])
+        gate_pass.is_inside = False
+        gate_pass.save(update_fields=["is_inside"])
+
+
+def record_direction(*, guard: User, event_id: UUID | str, direction: Direction) -> GateEvent:
+    """Record `direction` on a scan of `guard`. Repeating the call returns the first result."""
+    with transaction.atomic():
+        # Locking the pass makes two gates take turns; locking the event does the same for a double tap.
+        events = GateEvent.objects.select_for_update(of=["self", "gate_pass"], no_key=True)
+        events = events.select_related("unit", "gate_pass__issuer")
+        event = events.filter(id=event_id, guard=guard, gate_pass__isnull=False).first()
+        if event is None or event.gate_pass is None:
+            get_object_or_404(guard.gate_events, id=event_id)
+            raise RefusalError(GateReason.INVALID_CODE)
+        if event.direction is not None:
+            return event
+        if timezone.now() - event.created_at > RECORDING_TIMEOUT:
+            raise RefusalError(GateReason.SCAN_EXPIRED)
+        if direction == Direction.IN:
+            record_entry(event, event.gate_pass)
+        else:
+            record_exit(event, event.gate_pass)
+    if event.direction is None:
+        # Raised after the commit, so that the log keeps the denial.
+        raise RefusalError(GateReason[str(event.reason).upper()])
+    return event

@@ -1,0 +1,18 @@
+from tests.access import GUARD, OWNER
+
+ROUTE_ACCESS = {
+    "GET /passes": OWNER,
+    "POST /passes": OWNER,
+    "GET /passes/owner": OWNER,
+    "GET /passes/{id}": OWNER,
+    "GET /passes/{id}/movements": OWNER,
+    "POST /passes/{id}/revoke": OWNER,
+    "GET /tenants": OWNER,
+    "POST /tenants": OWNER,
+    "GET /tenants/{id}": OWNER,
+    "PATCH /tenants/{id}": OWNER,
+    "DELETE /tenants/{id}": OWNER,
+    "POST /scans": GUARD,
+    "POST /scans/{id}/record": GUARD,
+    "GET /gate-events": GUARD,
+}

@@ -1,0 +1,65 @@
+import pytest
+
+from geeran.gate.tests.support import build_tenant_body, create_tenant, format_date, scan_pass
+from tests.support import count_statements, create_client, get_refusal
+
+
+@pytest.fixture
+def tenant(owner_client, unit):
+    return create_tenant(owner_client, unit)
+
+
+@pytest.mark.parametrize(
+    ("now", "expected_reason"), [("2027-01-31T23:59+02:00", None), ("2027-02-01T00:00+02:00", "expired")]
+)
+def test_pass_covers_the_whole_last_day(owner, guard, unit, time_machine, now, expected_reason):
+    time_machine.move_to("2027-01-10T12:00Z")
+    tenant = create_tenant(create_client(owner), unit, leaseEnd="2027-01-31")
+    time_machine.move_to(now)
+
+    assert scan_pass(create_client(guard), tenant["gatePass"])["reason"] == expected_reason
+
+
+@pytest.mark.parametrize(
+    ("start_days", "end_days", "expected_code"), [(5, 4, "lease_reversed"), (-5, -1, "lease_ended")]
+)
+def test_invalid_lease_has_its_own_code(owner_client, unit, start_days, end_days, expected_code):
+    body = build_tenant_body(unit, leaseStart=format_date(start_days), leaseEnd=format_date(end_days))
+
+    assert get_refusal(owner_client.post("/tenants", body)) == (422, expected_code)
+
+
+def test_new_lease_dates_invalidate_the_earlier_code(owner_client, guard_client, tenant):
+    owner_client.patch(f"/tenants/{tenant['id']}", {"leaseStart": format_date(-1)})
+
+    assert scan_pass(guard_client, tenant["gatePass"])["reason"] == "invalid_code"
+
+
+def test_new_lease_dates_issue_a_valid_code(owner_client, guard_client, tenant):
+    updated_tenant = owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)}).json()
+
+    assert scan_pass(guard_client, updated_tenant["gatePass"])["result"] == "ok"
+
+
+def test_new_name_shows_on_the_earlier_code(owner_client, guard_client, tenant):
+    owner_client.patch(f"/tenants/{tenant['id']}", {"name": "Yasmin Ali"})
+
+    assert scan_pass(guard_client, tenant["gatePass"])["holderName"] == "Yasmin Ali"
+
+
+def test_removing_a_tenant_revokes_the_pass(owner_client, guard_client, tenant):
+    owner_client.delete(f"/tenants/{tenant['id']}")
+
+    assert scan_pass(guard_client, tenant["gatePass"])["reason"] == "revoked"
+
+
+@pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
+def test_tenant_of_another_unit_is_not_found(other_owner_client, tenant, method):
+    assert get_refusal(other_owner_client.generic(method, f"/tenants/{tenant['id']}")) == (404, "not_found")
+
+
+def test_list_takes_two_statements(owner_client, unit):
+    for _ in range(20):
+        create_tenant(owner_client, unit)
+
+    assert count_statements(lambda: owner_client.get("/tenants")) == 2

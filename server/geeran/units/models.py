@@ -1,0 +1,56 @@
+from django.db import models
+
+from geeran.accounts.models import User
+from geeran.common.models import Record
+
+
+def format_unit_label(building: str, number: str) -> str:
+    return f"{building} · {number}"
+
+
+class Unit(Record):
+    building = models.TextField()
+    number = models.TextField()
+    # When the unit last went from no owner to one. Its owners see no record from before.
+    owned_since = models.DateTimeField(null=True)
+    # The owner according to management's records. Registrations are compared with it.
+    contact_name = models.TextField(default="")
+    contact_phone = models.TextField(default="")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["building", "number"], name="unit_address_unique")]
+
+    @property
+    def label(self) -> str:
+        return format_unit_label(self.building, self.number)
+
+
+class Ownership(Record):
+    unit = models.ForeignKey(Unit, models.CASCADE, related_name="ownerships", db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, related_name="ownerships")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["unit", "user"], name="ownership_unique")]
+
+
+class RegistrationStatus(models.TextChoices):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class Registration(Record):
+    """A claim to own a unit. It grants nothing until staff approve it."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="registrations")
+    building = models.TextField()
+    unit_number = models.TextField()
+    status = models.TextField(choices=RegistrationStatus, default=RegistrationStatus.PENDING)
+    rejection_reason = models.TextField(default="")
+
+    class Meta:
+        indexes = [models.Index(fields=["status", "created_at"], name="registration_queue")]
+
+    @property
+    def unit_label(self) -> str:
+        return format_unit_label(self.building, self.unit_number)

@@ -1,0 +1,1607 @@
+openapi: 3.0.3
+info:
+  title: Geeran API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: auth_code_create
+      description: Answers the same for known and unknown addresses.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /gate-events:
+    get:
+      operationId: gate_events_list
+      description: Today's scans at every gate, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - gate-events
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGateEventList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: 'Answers 503 while PostgreSQL is unreachable. Redis is not checked:
+        requests succeed without it.'
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateAccountRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /passes:
+    get:
+      operationId: passes_list
+      description: Visitor permits, newest first. Tenant passes come with their tenants.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGatePassList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: passes_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - passes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePermitRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GatePass'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /passes/{id}:
+    get:
+      operationId: passes_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{10}$
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GatePass'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /passes/{id}/movements:
+    get:
+      operationId: passes_movements_list
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{10}$
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMovementList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /passes/{id}/revoke:
+    post:
+      operationId: passes_revoke_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{10}$
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GatePass'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /passes/owner:
+    get:
+      operationId: passes_owner_retrieve
+      description: Issues a new QR code for the caller's own pass.
+      parameters:
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnerCode'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /queue-counts:
+    get:
+      operationId: queue_counts_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - queue-counts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueueCounts'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /registrations:
+    get:
+      operationId: registrations_list
+      description: Pending registrations are listed oldest first, as a queue; any
+        other list is newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+          minLength: 1
+      tags:
+      - registrations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRegistrationList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: registrations_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - registrations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateRegistrationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /registrations/{id}/approve:
+    post:
+      operationId: registrations_approve_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - registrations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /registrations/{id}/reject:
+    post:
+      operationId: registrations_reject_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - registrations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /scans:
+    post:
+      operationId: scans_create
+      description: Logs the scan and returns its result. It does not consume the pass.
+      tags:
+      - scans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateScanRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scan'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /scans/{id}/record:
+    post:
+      operationId: scans_record_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - scans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordDirectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateEvent'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tenants:
+    get:
+      operationId: tenants_list
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tenants
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTenantList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: tenants_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - tenants
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTenantRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tenant'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /tenants/{id}:
+    get:
+      operationId: tenants_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - tenants
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tenant'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: tenants_partial_update
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - tenants
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateTenantRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tenant'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: tenants_destroy
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - tenants
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users:
+    post:
+      operationId: users_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateEmployeeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+components:
+  schemas:
+    Account:
+      type: object
+      description: The caller, with all that the app needs to choose and draw its
+        first screen.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          enum:
+          - owner
+          - guard
+          - staff
+          type: string
+          x-spec-enum-id: 7fa1eb1e11e1fb76
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - disabled
+          type: string
+          x-spec-enum-id: 1f242477de0621ee
+        fullName:
+          type: string
+        phone:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        language:
+          enum:
+          - en
+          - ar
+          type: string
+          x-spec-enum-id: ac1757d67890d125
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/Unit'
+          readOnly: true
+        latestRegistration:
+          allOf:
+          - $ref: '#/components/schemas/Registration'
+          nullable: true
+          readOnly: true
+        compoundName:
+          type: string
+          readOnly: true
+        utcOffsetMinutes:
+          type: integer
+          readOnly: true
+      required:
+      - compoundName
+      - createdAt
+      - email
+      - fullName
+      - id
+      - language
+      - latestRegistration
+      - phone
+      - role
+      - status
+      - units
+      - utcOffsetMinutes
+    CreateEmployeeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        fullName:
+          type: string
+          minLength: 2
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+        role:
+          enum:
+          - guard
+          - staff
+          type: string
+          x-spec-enum-id: 0187966aac82a79c
+      required:
+      - email
+      - fullName
+      - role
+    CreatePermitRequest:
+      type: object
+      properties:
+        unitId:
+          type: string
+          format: uuid
+        holderName:
+          type: string
+          minLength: 2
+          maxLength: 100
+        relation:
+          enum:
+          - relative
+          - guest
+          type: string
+          x-spec-enum-id: 44eb52fc64ae3dbb
+        partySize:
+          type: integer
+          maximum: 10
+          minimum: 1
+        validFrom:
+          type: string
+          format: date-time
+        validTo:
+          type: string
+          format: date-time
+        multiEntry:
+          type: boolean
+      required:
+      - holderName
+      - multiEntry
+      - partySize
+      - relation
+      - unitId
+      - validFrom
+      - validTo
+    CreateRegistrationRequest:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 2
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+        building:
+          type: string
+          minLength: 1
+          maxLength: 20
+        unitNumber:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - building
+      - fullName
+      - phone
+      - unitNumber
+    CreateScanRequest:
+      type: object
+      properties:
+        payload:
+          type: string
+          minLength: 1
+          maxLength: 7089
+        passId:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{10}$
+    CreateTenantRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+        leaseStart:
+          type: string
+          format: date
+        leaseEnd:
+          type: string
+          format: date
+        unitId:
+          type: string
+          format: uuid
+      required:
+      - leaseEnd
+      - leaseStart
+      - name
+      - phone
+      - unitId
+    GateEvent:
+      type: object
+      description: Has no pass ID, because a pass ID opens the gate. The holder's
+        fields are null for an invalid code.
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          nullable: true
+        method:
+          enum:
+          - qr
+          - typed
+          type: string
+          x-spec-enum-id: 6f602e9d7d96d980
+        result:
+          enum:
+          - ok
+          - denied
+          type: string
+          x-spec-enum-id: b475eaff61320763
+        reason:
+          enum:
+          - invalid_code
+          - revoked
+          - already_used
+          - expired
+          - not_yet_valid
+          - null
+          type: string
+          x-spec-enum-id: 48b6d9a4f8985e94
+          nullable: true
+        holderName:
+          type: string
+          nullable: true
+        holderKind:
+          enum:
+          - owner
+          - visitor
+          - tenant
+          - null
+          type: string
+          x-spec-enum-id: d945c437a4a1e053
+          nullable: true
+        partySize:
+          type: integer
+          nullable: true
+        unitLabel:
+          type: string
+          nullable: true
+      required:
+      - at
+      - direction
+      - holderKind
+      - holderName
+      - id
+      - method
+      - partySize
+      - reason
+      - result
+      - unitLabel
+    GatePass:
+      type: object
+      description: A visitor permit or a tenant pass.
+      properties:
+        id:
+          type: string
+        kind:
+          enum:
+          - owner
+          - visitor
+          - tenant
+          type: string
+          x-spec-enum-id: d945c437a4a1e053
+        unitId:
+          type: string
+          format: uuid
+        unitLabel:
+          type: string
+        issuerId:
+          type: string
+          format: uuid
+        holderName:
+          type: string
+        relation:
+          enum:
+          - relative
+          - guest
+          - null
+          type: string
+          x-spec-enum-id: 44eb52fc64ae3dbb
+          nullable: true
+        partySize:
+          type: integer
+        validFrom:
+          type: string
+          format: date-time
+        validTo:
+          type: string
+          format: date-time
+        multiEntry:
+          type: boolean
+        status:
+          enum:
+          - active
+          - used
+          - expired
+          - revoked
+          type: string
+          x-spec-enum-id: 0dcd918ed5856b56
+        lastEntryAt:
+          type: string
+          format: date-time
+          nullable: true
+        isInside:
+          type: boolean
+        payload:
+          type: string
+          readOnly: true
+      required:
+      - holderName
+      - id
+      - isInside
+      - issuerId
+      - kind
+      - lastEntryAt
+      - multiEntry
+      - partySize
+      - payload
+      - relation
+      - status
+      - unitId
+      - unitLabel
+      - validFrom
+      - validTo
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    Movement:
+      type: object
+      description: A recorded entry or exit, as the unit's owners see it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          nullable: true
+      required:
+      - at
+      - direction
+      - id
+    OwnerCode:
+      type: object
+      properties:
+        payload:
+          type: string
+        temporaryId:
+          type: string
+        expiresInSeconds:
+          type: integer
+      required:
+      - expiresInSeconds
+      - payload
+      - temporaryId
+    PaginatedGateEventList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GateEvent'
+    PaginatedGatePassList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GatePass'
+    PaginatedMovementList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Movement'
+    PaginatedRegistrationList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Registration'
+    PaginatedTenantList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tenant'
+    PatchedUpdateAccountRequest:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 2
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+        language:
+          enum:
+          - en
+          - ar
+          type: string
+          x-spec-enum-id: ac1757d67890d125
+    PatchedUpdateTenantRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+        leaseStart:
+          type: string
+          format: date
+        leaseEnd:
+          type: string
+          format: date
+    QueueCounts:
+      type: object
+      description: How many records wait for staff in each tab of the console.
+      properties:
+        registrations:
+          type: integer
+      required:
+      - registrations
+    RecordDirectionRequest:
+      type: object
+      properties:
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+      required:
+      - direction
+    Registration:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        building:
+          type: string
+        unitNumber:
+          type: string
+        unitLabel:
+          type: string
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+        rejectionReason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        isUnitOnRecord:
+          type: boolean
+          description: Staff only.
+        isPhoneMatching:
+          type: boolean
+          description: Staff only.
+        ownerNames:
+          type: array
+          items:
+            type: string
+          description: Staff only.
+      required:
+      - building
+      - createdAt
+      - fullName
+      - id
+      - phone
+      - rejectionReason
+      - status
+      - unitLabel
+      - unitNumber
+    RejectionRequest:
+      type: object
+      properties:
+        rejectionReason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - rejectionReason
+    Scan:
+      type: object
+      description: Has no pass ID, because a pass ID opens the gate. The holder's
+        fields are null for an invalid code.
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          nullable: true
+        method:
+          enum:
+          - qr
+          - typed
+          type: string
+          x-spec-enum-id: 6f602e9d7d96d980
+        result:
+          enum:
+          - ok
+          - denied
+          type: string
+          x-spec-enum-id: b475eaff61320763
+        reason:
+          enum:
+          - invalid_code
+          - revoked
+          - already_used
+          - expired
+          - not_yet_valid
+          - null
+          type: string
+          x-spec-enum-id: 48b6d9a4f8985e94
+          nullable: true
+        holderName:
+          type: string
+          nullable: true
+        holderKind:
+          enum:
+          - owner
+          - visitor
+          - tenant
+          - null
+          type: string
+          x-spec-enum-id: d945c437a4a1e053
+          nullable: true
+        partySize:
+          type: integer
+          nullable: true
+        unitLabel:
+          type: string
+          nullable: true
+        relation:
+          enum:
+          - relative
+          - guest
+          - null
+          type: string
+          x-spec-enum-id: 44eb52fc64ae3dbb
+          nullable: true
+        validFrom:
+          type: string
+          format: date-time
+          nullable: true
+        validTo:
+          type: string
+          format: date-time
+          nullable: true
+        multiEntry:
+          type: boolean
+          nullable: true
+        lastEntryAt:
+          type: string
+          format: date-time
+          nullable: true
+        canRecordEntry:
+          type: boolean
+        canRecordExit:
+          type: boolean
+      required:
+      - at
+      - canRecordEntry
+      - canRecordExit
+      - direction
+      - holderKind
+      - holderName
+      - id
+      - lastEntryAt
+      - method
+      - multiEntry
+      - partySize
+      - reason
+      - relation
+      - result
+      - unitLabel
+      - validFrom
+      - validTo
+    SendCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    SignIn:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/Account'
+      required:
+      - token
+      - user
+    Tenant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        leaseStart:
+          type: string
+          format: date
+        leaseEnd:
+          type: string
+          format: date
+        passId:
+          type: string
+        gatePass:
+          $ref: '#/components/schemas/GatePass'
+      required:
+      - gatePass
+      - id
+      - leaseEnd
+      - leaseStart
+      - name
+      - passId
+      - phone
+      - unitId
+    Unit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        building:
+          type: string
+        number:
+          type: string
+        label:
+          type: string
+      required:
+      - building
+      - id
+      - label
+      - number
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          enum:
+          - owner
+          - guard
+          - staff
+          type: string
+          x-spec-enum-id: 7fa1eb1e11e1fb76
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - disabled
+          type: string
+          x-spec-enum-id: 1f242477de0621ee
+        fullName:
+          type: string
+        phone:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - email
+      - fullName
+      - id
+      - phone
+      - role
+      - status
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    Error:
+      type: object
+      required:
+      - code
+      - message
+      properties:
+        code:
+          type: string
+          enum:
+          - already_owner
+          - already_used
+          - email_taken
+          - email_unavailable
+          - expired
+          - expired_sign_in_code
+          - forbidden
+          - idempotency_conflict
+          - invalid_code
+          - invalid_input
+          - invalid_transition
+          - lease_ended
+          - lease_reversed
+          - method_not_allowed
+          - not_found
+          - not_yet_valid
+          - pending
+          - rate_limited
+          - registration_pending
+          - revoked
+          - scan_expired
+          - server_error
+          - service_unavailable
+          - too_large
+          - too_many_attempts
+          - too_many_registrations
+          - unauthenticated
+          - unit_not_owned
+          - window_ended
+          - window_reversed
+          - window_starts_too_early
+          - window_starts_too_late
+          - window_too_long
+          - wrong_sign_in_code
+        message:
+          type: string
+        fields:
+          type: object
+          description: The code of the first error of each request field.
+          additionalProperties:
+            type: string
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
