@@ -1,0 +1,3 @@
+import { sendRequest } from '../client';
+
+export const fetchQueueCounts = () => sendRequest('GET /queue-counts');

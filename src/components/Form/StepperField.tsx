@@ -1,0 +1,61 @@
+import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { t } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { AppText } from '../AppText/AppText';
+import { Column, Row } from '../Layout/Layout';
+import { RoundButton } from '../RoundButton/RoundButton';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+interface StepperFieldProps<Values extends FieldValues> extends FieldProps<Values, number> {
+  min: number;
+  max: number;
+}
+
+export function StepperField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  min,
+  max,
+}: StepperFieldProps<Values>) {
+  const { field, fieldState } = useController({ control, name });
+  const count: number = field.value;
+
+  return (
+    <FieldFrame error={fieldState.error?.message}>
+      <Row gap="sm">
+        <Column gap="xxs" isFlexible>
+          <AppText variant="label">{label}</AppText>
+          {hint ? (
+            <AppText variant="caption" tone="neutral">
+              {hint}
+            </AppText>
+          ) : null}
+        </Column>
+        <RoundButton
+          icon="remove"
+          variant="neutral"
+          label={t('common.decrease', { label })}
+          isDisabled={count <= min}
+          onPress={() => field.onChange(count - 1)}
+        />
+        <AppText variant="section" aria-live="polite" isCentered style={styles.count}>
+          {count}
+        </AppText>
+        <RoundButton
+          icon="add"
+          label={t('common.increase', { label })}
+          isDisabled={count >= max}
+          onPress={() => field.onChange(count + 1)}
+        />
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ count: { minWidth: spacing.xxl } });

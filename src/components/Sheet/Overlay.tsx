@@ -1,0 +1,45 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { brand } from '@/theme';
+
+const FADE_IN = FadeIn.duration(120);
+
+interface OverlayProps {
+  label: string;
+  placement: 'center' | 'flex-end';
+  onClose(): void;
+}
+
+/** A modal layer above the screens and below toasts. Android's back button and the backdrop close it. */
+export function Overlay({ label, placement, onClose, children }: PropsWithChildren<OverlayProps>) {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <Animated.View entering={FADE_IN} style={styles.backdrop}>
+        <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} style={styles.dialog}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <KeyboardAvoidingView behavior="padding" style={[styles.content, { justifyContent: placement }]}>
+            {children}
+          </KeyboardAvoidingView>
+        </View>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: brand.backdrop },
+  dialog: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE_LIMIT, radius, sizes, spacing, type Tone, useAppTheme } from '@/theme';
+
+import { AppText } from '../AppText/AppText';
+import { layoutStyles, Row } from '../Layout/Layout';
+
+export interface StatusChipProps {
+  label: string;
+  tone: Tone;
+}
+
+/** Fills its parent's width in a Column; put it in a Row to keep it snug. */
+export function StatusChip({ label, tone }: StatusChipProps) {
+  const { color, tint } = useAppTheme().palette.tones[tone];
+
+  return (
+    <Row style={[styles.chip, { backgroundColor: tint }]}>
+      <View style={[styles.dot, { backgroundColor: color }]} />
+      <AppText
+        variant="captionStrong"
+        tone={tone}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={layoutStyles.shrinkable}
+      >
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    gap: sizes.dot,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+  },
+  dot: { width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },
+});

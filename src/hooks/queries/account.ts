@@ -1,0 +1,42 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { fetchAccount, revokeSession, sendSignInCode, updateAccount, verifySignInCode } from '@/api/services/account';
+
+import { useRuntime } from '../useRuntime';
+
+export const ACCOUNT_KEY = ['me'];
+const APPROVAL_POLL_INTERVAL_MS = 5_000;
+
+export function useAccountQuery() {
+  return useQuery({
+    queryKey: ACCOUNT_KEY,
+    queryFn: fetchAccount,
+    refetchInterval: ({ state }) => state.data?.status === 'pending' && APPROVAL_POLL_INTERVAL_MS,
+    refetchOnMount: 'always',
+    meta: { persistence: 'essential' },
+  });
+}
+
+export function useSendSignInCodeMutation() {
+  return useMutation({ mutationFn: sendSignInCode });
+}
+
+export function useSignInMutation() {
+  const { startSession } = useRuntime();
+  return useMutation({ mutationFn: verifySignInCode, onSuccess: ({ token, user }) => startSession(token, user) });
+}
+
+/** Clears the phone even when the server cannot be told. */
+export function useSignOutMutation() {
+  const { endSession } = useRuntime();
+  return useMutation({ mutationFn: revokeSession, onSettled: endSession, meta: { hasOwnErrorUi: true } });
+}
+
+export function useUpdateAccountMutation({ isSilent = false } = {}) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: updateAccount,
+    onSuccess: (account) => queryClient.setQueryData(ACCOUNT_KEY, account),
+    meta: { hasOwnErrorUi: isSilent },
+  });
+}

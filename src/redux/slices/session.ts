@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface SessionState {
+  /** The token is kept in the keychain alone, and counts only while this is true. */
+  isSignedIn: boolean;
+  selectedUnitId: string | null;
+}
+
+const initialState: SessionState = { isSignedIn: false, selectedUnitId: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    markSignedIn: (state) => {
+      state.isSignedIn = true;
+    },
+    markSignedOut: () => initialState,
+    selectUnit: (state, action: PayloadAction<string>) => {
+      state.selectedUnitId = action.payload;
+    },
+  },
+});
+
+export const { markSignedIn, markSignedOut, selectUnit } = sessionSlice.actions;

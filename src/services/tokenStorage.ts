@@ -1,0 +1,16 @@
+import * as SecureStore from 'expo-secure-store';
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+const TOKEN_KEY = 'sessionToken';
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const deviceTokenStorage: TokenStorage = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};

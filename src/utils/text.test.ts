@@ -1,0 +1,30 @@
+import fc from 'fast-check';
+
+import { initializeLanguage } from '@/i18n';
+
+import { extractDigits, formatMoney, formatPhone, getInitials } from './text';
+
+test.each(['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹'])('digits typed as %s equal Latin digits', (digits) => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^\d+$/), (text) => {
+      expect(extractDigits(text.replace(/\d/g, (digit) => digits[Number(digit)]))).toBe(text);
+    }),
+  );
+});
+
+test('a phone keeps its group order in Arabic', async () => {
+  await initializeLanguage('ar');
+
+  expect(formatPhone('+201001234567')).toBe('\u2066+20 100 123 4567\u2069');
+});
+
+test('money is grouped and keeps two places', () => {
+  expect(formatMoney('1250000.50')).toBe('EGP 1,250,000.50');
+});
+
+test.each([
+  ['Mona Adel Hassan', 'MA'],
+  ['منى عادل', 'م'],
+])('the initials of %s are %s', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
