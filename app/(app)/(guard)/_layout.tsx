@@ -1,0 +1,3 @@
+export { StackLayout as default } from '@/root/AccountLayout';
+
+export const unstable_settings = { anchor: 'guard/(tabs)' };

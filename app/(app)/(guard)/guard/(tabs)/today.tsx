@@ -1,0 +1,1 @@
+export { TodayLogScreen as default } from '@/features/guard/TodayLogScreen';

@@ -1,0 +1,1 @@
+export { MyPassScreen as default } from '@/features/gate/myPass/MyPassScreen';

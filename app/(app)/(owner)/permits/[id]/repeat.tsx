@@ -1,0 +1,1 @@
+export { RepeatPermitScreen as default } from '@/features/gate/permits/PermitFormScreen';

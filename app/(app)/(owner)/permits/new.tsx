@@ -1,0 +1,1 @@
+export { NewPermitScreen as default } from '@/features/gate/permits/PermitFormScreen';

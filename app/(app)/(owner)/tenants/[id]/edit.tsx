@@ -1,0 +1,1 @@
+export { TenantEditorScreen as default } from '@/features/gate/tenants/TenantFormScreen';

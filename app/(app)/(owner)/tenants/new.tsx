@@ -1,0 +1,1 @@
+export { NewTenantScreen as default } from '@/features/gate/tenants/TenantFormScreen';

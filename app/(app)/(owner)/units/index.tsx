@@ -1,0 +1,1 @@
+export { MyUnitsScreen as default } from '@/features/registration/MyUnitsScreen';

@@ -1,0 +1,1 @@
+export { RegistrationQueue as default } from '@/features/registration/RegistrationQueue';

@@ -1,0 +1,1 @@
+export { ConsoleMenuScreen as default } from '@/features/console/ConsoleMenuScreen';

@@ -1,0 +1,91 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import type { Tenant } from '@/api/services/tenants';
+import { Button } from '@/components/Button/Button';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { layoutStyles, Row } from '@/components/Layout/Layout';
+import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
+import { RecordLoader } from '@/components/Screen/RecordLoader';
+import { Screen } from '@/components/Screen/Screen';
+import { useRemoveTenantMutation, useTenantQuery } from '@/hooks/queries/tenants';
+import { useDialer } from '@/hooks/useDialer';
+import { t } from '@/i18n';
+import { formatDate } from '@/utils/compoundTime';
+import { goBack } from '@/utils/navigation';
+import { formatPhone, isolateName } from '@/utils/text';
+import { showSuccessToast } from '@/utils/toasts';
+
+import { PassCard } from '../PassCard';
+import { PassStatusChip, usePassStatus } from '../PassStatusChip';
+import { useSharePass } from '../useSharePass';
+
+function TenantContent({ tenant }: { tenant: Tenant }) {
+  const callNumber = useDialer();
+  const removal = useRemoveTenantMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isActive = usePassStatus(tenant.gatePass) === 'active';
+  const details = { from: formatDate(tenant.leaseStart), until: formatDate(tenant.leaseEnd) };
+  const { cardRef, sharePass } = useSharePass(tenant.gatePass, details);
+  const name = isolateName(tenant.name);
+
+  function leaveScreen() {
+    showSuccessToast(t('gate.tenants.removed'));
+    goBack();
+  }
+
+  const footer = (
+    <Row>
+      <Button variant="dangerOutline" label={t('gate.tenants.remove')} onPress={() => setIsConfirming(true)} />
+      <Button
+        icon="share-social"
+        label={t('common.share')}
+        isDisabled={!isActive}
+        onPress={sharePass}
+        style={layoutStyles.flexible}
+      />
+    </Row>
+  );
+  return (
+    <Screen title={t('gate.tenants.title')} trailing={<PassStatusChip pass={tenant.gatePass} />} footer={footer}>
+      <PassCard ref={cardRef} pass={tenant.gatePass} details={details} />
+      <RowGroup>
+        <ListRow
+          icon="pencil"
+          title={t('gate.tenants.editTitle')}
+          onPress={() => router.push(`/tenants/${tenant.id}/edit`)}
+        />
+        <ListRow
+          icon="call"
+          tone="success"
+          title={t('common.call', { name })}
+          subtitle={formatPhone(tenant.phone)}
+          onPress={() => callNumber(tenant.phone)}
+        />
+      </RowGroup>
+      {isConfirming && (
+        <ConfirmationDialog
+          icon="person-remove"
+          title={t('gate.tenants.removeTitle')}
+          message={t('gate.tenants.removeMessage', { name })}
+          confirmLabel={t('gate.tenants.remove')}
+          isBusy={removal.isPending}
+          onConfirm={() =>
+            removal.mutate(tenant.id, { onSuccess: leaveScreen, onSettled: () => setIsConfirming(false) })
+          }
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TenantScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+
+  return (
+    <RecordLoader title={t('gate.tenants.title')} query={useTenantQuery(id)}>
+      {(tenant) => <TenantContent tenant={tenant} />}
+    </RecordLoader>
+  );
+}

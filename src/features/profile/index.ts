@@ -1,0 +1,2 @@
+export { ProfileRow } from './ProfileRow';
+export { SettingsRows } from './SettingsRows';
