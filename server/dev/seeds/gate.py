@@ -50,7 +50,7 @@ def seed_gate(people: SamplePeople) -> None:
     pass_gate(people.guard, overstay, Direction.IN)
     move_to_yesterday(overstay)
 
-    revoked_permit = invite_visitor(people.owner, "Furniture delivery", party_size=3)
+    revoked_permit = invite_visitor(people.owner, "Furniture delivery", party_size=2)
     revoke_pass(gate_pass=revoked_permit)
     scan_typed_id(guard=people.guard, typed_id=revoked_permit.id)
 

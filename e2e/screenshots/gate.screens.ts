@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+
+import { callApi, createOwner, createPermit } from '../support/api';
+import { getButton, getField } from '../support/fixtures';
+import { getSampleToken } from '../support/stack';
+
+import { breakRoute, captureScreen, type Messages } from './captureScreen';
+
+const findPermitPath = (name: string) => async (token: string) => {
+  const { results } = await callApi(token, 'GET /passes');
+  return `/permits/${results.find((permit: { holderName: string }) => permit.holderName === name).id}`;
+};
+
+async function checkPassId(page: Page, { guard, gate }: Messages, passId: string) {
+  await getButton(page, guard.typeId).click();
+  await getField(page, gate.passId).fill(passId);
+  await getButton(page, guard.check).click();
+}
+
+captureScreen('gate', { login: 'owner', path: '/gate' });
+captureScreen('gate-empty', {
+  login: async () => (await createOwner()).token,
+  path: '/gate',
+  prepare: (page, { home }) => getButton(page, home.invite).scrollIntoViewIfNeeded(),
+});
+captureScreen('gate-offline', {
+  login: 'owner',
+  path: '/gate',
+  async prepare(page) {
+    await page.getByRole('img', { name: /QR/ }).waitFor();
+    await page.getByText('Karim Fathy').waitFor();
+    await page.context().setOffline(true);
+  },
+});
+captureScreen('my-pass', { login: 'owner', path: '/my-pass' });
+captureScreen('my-pass-error', { login: 'owner', path: '/my-pass', beforeLoad: breakRoute('/passes/owner', 'fail') });
+captureScreen('permit-form', { login: 'coOwner', path: '/permits/new' });
+captureScreen('permit', { login: 'owner', path: findPermitPath('Karim Fathy') });
+captureScreen('permit-used', { login: 'owner', path: findPermitPath('Salma Nour') });
+captureScreen('permit-revoke', {
+  login: 'owner',
+  path: findPermitPath('Karim Fathy'),
+  prepare: (page, { gate }) => getButton(page, gate.permits.revoke).click(),
+});
+captureScreen('tenants', { login: 'owner', path: '/tenants' });
+captureScreen('tenant', { login: 'owner', path: '/tenants', prepare: (page) => getButton(page, /Yasmin/).click() });
+captureScreen('tenant-form', { login: 'owner', path: '/tenants/new' });
+captureScreen('guard-scan', { login: 'guard' });
+captureScreen('guard-camera-blocked', {
+  login: 'guard',
+  beforeLoad: (page) => page.addInitScript(() => localStorage.setItem('fakeCameraPermission', 'blocked')),
+});
+captureScreen('guard-typed-id', {
+  login: 'guard',
+  prepare: (page, { guard }) => getButton(page, guard.typeId).click(),
+});
+captureScreen('guard-valid', {
+  login: 'guard',
+  prepare: async (page, messages) => checkPassId(page, messages, (await createPermit(await createOwner())).id),
+});
+captureScreen('guard-already-used', {
+  login: 'guard',
+  async prepare(page, messages) {
+    const permit = await createPermit(await createOwner(), { holderName: 'عبد الرحمن محمد عبد العزيز الشرقاوي' });
+    const scan = await callApi(getSampleToken('guard'), 'POST /scans', { passId: permit.id });
+    await callApi(getSampleToken('guard'), `POST /scans/${scan.id}/record`, { direction: 'in' });
+    await checkPassId(page, messages, permit.id);
+  },
+});
+captureScreen('guard-cannot-verify', {
+  login: 'guard',
+  beforeLoad: breakRoute('/scans', 'fail'),
+  prepare: (page, messages) => checkPassId(page, messages, '0123456789'),
+});
+captureScreen('guard-today', { login: 'guard', path: '/guard/today' });
