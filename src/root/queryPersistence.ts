@@ -81,5 +81,7 @@ export async function persistQueries(queryClient: QueryClient, store: AppStore):
     },
   });
   await restoration;
+  // Restored data is drawn at once, but anything can have changed while the app was closed.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
   return stopPersisting;
 }

@@ -62,9 +62,10 @@ test('a network error does not sign out', async () => {
 
 test('a revoked session returns to sign-in', async () => {
   const app = createTestApp();
+  await app.open();
   app.api.failRoute('GET /me', { status: 401, code: 'unauthenticated' });
 
-  await app.open();
+  await app.restart();
 
   expect(await screen.findByText('Welcome home')).toBeOnTheScreen();
 });

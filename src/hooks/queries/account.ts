@@ -12,7 +12,6 @@ export function useAccountQuery() {
     queryKey: ACCOUNT_KEY,
     queryFn: fetchAccount,
     refetchInterval: ({ state }) => state.data?.status === 'pending' && APPROVAL_POLL_INTERVAL_MS,
-    refetchOnMount: 'always',
     meta: { persistence: 'essential' },
   });
 }
