@@ -2,6 +2,7 @@ import { AppRoot } from '@/root/AppRoot';
 import type { ServerAddresses, Services } from '@/services/types';
 import { View } from 'react-native';
 
+import { FakeCompoundMap } from './browser/FakeCompoundMap';
 import { FakeDateTimePicker } from './browser/FakeDateTimePicker';
 import {
   fakeConnectivity,
@@ -11,6 +12,8 @@ import {
   fakeLocale,
   fakeTokenStorage,
 } from './browser/fakeDevice';
+import { fakeDocuments } from './browser/fakeDocuments';
+import { fakePhotos } from './browser/fakePhotos';
 import { fakeScanner } from './browser/fakeScanner';
 import { fakeSharing } from './browser/fakeSharing';
 import { getServerAddresses } from './serverAddresses';
@@ -20,12 +23,15 @@ const { testServerAddresses } = window as { testServerAddresses?: ServerAddresse
 
 const services: Services = {
   server: testServerAddresses ?? getServerAddresses(location.hostname),
+  CompoundMap: FakeCompoundMap,
   connectivity: fakeConnectivity,
   DateTimePicker: FakeDateTimePicker,
   display: fakeDisplay,
   haptics: fakeHaptics,
   links: fakeLinks,
   locale: fakeLocale,
+  photos: fakePhotos,
+  documents: fakeDocuments,
   scanner: fakeScanner,
   sharing: fakeSharing,
   tokenStorage: fakeTokenStorage,

@@ -4,7 +4,16 @@ import { type AxiosAdapter, AxiosError, type AxiosResponse, type InternalAxiosRe
 
 import { type FakeRequest, type FakeRoutes, RecordNotFoundError } from './records';
 import { createAccountResource } from './resources/account';
+import { createAdministrationResource } from './resources/administration';
+import { createEmergencyResource } from './resources/emergency';
+import { createFacilitiesResource } from './resources/facilities';
+import { createFeedbackResource } from './resources/feedback';
 import { createGateResource } from './resources/gate';
+import { createMaintenanceResource } from './resources/maintenance';
+import { createNewsResource } from './resources/news';
+import { createNotificationsResource } from './resources/notifications';
+import { createPhotosResource } from './resources/photos';
+import { createRentalsResource } from './resources/rentals';
 
 interface Refusal extends Omit<Schemas['Error'], 'message'> {
   status: number;
@@ -34,9 +43,27 @@ function createFailureError(config: InternalAxiosRequestConfig, failure: Failure
 export function createFakeApi() {
   const account = createAccountResource();
   const gate = createGateResource();
+  const administration = createAdministrationResource();
+  const emergency = createEmergencyResource();
+  const facilities = createFacilitiesResource();
+  const feedback = createFeedbackResource();
+  const maintenance = createMaintenanceResource();
+  const news = createNewsResource();
+  const notifications = createNotificationsResource();
+  const photos = createPhotosResource();
+  const rentals = createRentalsResource();
   const routes: FakeRoutes = {
     ...account.routes,
     ...gate.routes,
+    ...administration.routes,
+    ...emergency.routes,
+    ...facilities.routes,
+    ...feedback.routes,
+    ...maintenance.routes,
+    ...news.routes,
+    ...notifications.routes,
+    ...photos.routes,
+    ...rentals.routes,
   };
   const failures = new Map<Route, Failure>();
   const requests: { route: Route; request: object }[] = [];
@@ -64,6 +91,15 @@ export function createFakeApi() {
     requests,
     account: account.records,
     gate: gate.records,
+    administration: administration.records,
+    emergency: emergency.records,
+    facilities: facilities.records,
+    feedback: feedback.records,
+    maintenance: maintenance.records,
+    news: news.records,
+    notifications: notifications.records,
+    photos: photos.records,
+    rentals: rentals.records,
     /** Makes `route` fail until restoreRoute. */
     failRoute: (route: Route, failure: Failure) => void failures.set(route, failure),
     restoreRoute: (route: Route) => void failures.delete(route),

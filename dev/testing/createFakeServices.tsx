@@ -3,6 +3,9 @@ import type { PermissionState } from '@/services/scanner';
 import type { Services } from '@/services/types';
 import { View } from 'react-native';
 
+import { createFakeDocuments } from './createFakeDocuments';
+import { createFakePhotos } from './createFakePhotos';
+
 /** A phone for screen tests. `phone` holds its state; the services' methods are Jest mocks. */
 export function createFakeServices() {
   const phone = {
@@ -15,6 +18,7 @@ export function createFakeServices() {
 
   const services = {
     server: { apiUrl: 'http://127.0.0.1', socketUrl: 'ws://127.0.0.1/ws' },
+    CompoundMap: (props) => <View testID="compound-map" {...props} />,
     connectivity: {
       subscribe(listener) {
         phone.connectivityListener = listener;
@@ -32,6 +36,8 @@ export function createFakeServices() {
       setLayoutRtl: jest.fn(),
       restartApp: jest.fn(async () => undefined),
     },
+    photos: createFakePhotos(),
+    documents: createFakeDocuments(),
     scanner: {
       getPermission: async () => phone.cameraPermission,
       requestPermission: async () => (phone.cameraPermission = 'granted'),

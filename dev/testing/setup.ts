@@ -1,6 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
 import { initializeLanguage } from '@/i18n';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 

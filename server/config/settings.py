@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from pathlib import Path
+from typing import Any
 from zoneinfo import ZoneInfo
 
 import django_stubs_ext
@@ -26,8 +27,15 @@ INSTALLED_APPS = [
     "geeran.common",
     "geeran.accounts",
     "geeran.notifications",
+    "geeran.media",
     "geeran.units",
     "geeran.gate",
+    "geeran.maintenance",
+    "geeran.facilities",
+    "geeran.rentals",
+    "geeran.feedback",
+    "geeran.announcements",
+    "geeran.emergency",
     "geeran.administration",
 ]
 # The API has no cookies, forms or HTML, so the session, CSRF and frame middleware have nothing to protect.
@@ -54,6 +62,36 @@ DATABASES["default"]["OPTIONS"] = {
 vars().update(env.email("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Geeran <no-reply@localhost>")
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+STORAGES: dict[str, dict[str, Any]] = {"default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}}
+if S3_BUCKET := env.str("S3_BUCKET", default=""):
+    # boto3 reads the credentials from AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            "region_name": env.str("S3_REGION", default=None),
+        },
+    }
+
+# Named after the database, so that several installations can share one Redis.
+REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # A consumer's read blocks for 5 s, which is also redis-py's default timeout.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}], "prefix": REDIS_KEY_PREFIX},
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_DEFAULT_QUEUE = REDIS_KEY_PREFIX
+CELERY_TASK_IGNORE_RESULT = True
+# A request must not wait for Redis. The periodic delivery sends what a failed publish leaves.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_timeout": 0.25, "socket_connect_timeout": 0.25}
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["geeran.accounts.authentication.SessionTokenAuthentication"],

@@ -6,6 +6,15 @@ urlpatterns = [
     path("", include("geeran.common.urls")),
     path("", include("geeran.units.urls")),
     path("", include("geeran.administration.urls")),
+    path("", include("geeran.administration.photo_urls")),
+    path("", include("geeran.notifications.urls")),
+    path("", include("geeran.media.urls")),
+    path("", include("geeran.maintenance.urls")),
+    path("", include("geeran.facilities.urls")),
+    path("", include("geeran.rentals.urls")),
+    path("", include("geeran.feedback.urls")),
+    path("", include("geeran.announcements.urls")),
+    path("", include("geeran.emergency.urls")),
 ]
 
 handler400 = "geeran.common.error_responses.handle_bad_request"

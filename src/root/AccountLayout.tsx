@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import type { Account } from '@/api/services/account';
 import { QueryFallback } from '@/components/QueryState/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
+import { EmergencyContactsPrefetch } from '@/features/emergency';
 import { useAccountQuery, useUpdateAccountMutation } from '@/hooks/queries/account';
 import { AccountContext, useAccount } from '@/hooks/useAccount';
 import { getLanguage, t } from '@/i18n';
@@ -49,6 +50,7 @@ export function AccountLayout() {
   }
   return (
     <AccountContext value={account}>
+      {account.status === 'approved' && <EmergencyContactsPrefetch />}
       <Portal.Host>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="index" />

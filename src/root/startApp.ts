@@ -53,12 +53,14 @@ export async function startApp(services: Services): Promise<StartedApp> {
     setSessionToken(null);
     store.dispatch(markSignedOut());
     queryClient.clear();
-    // iOS caches images by URI, whatever the token.
     await Promise.all([
       persistor.flush(),
       tokenStorage.deleteToken(),
+      // iOS caches images by URI, whatever the token.
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
+      services.photos.deleteAllPhotos(),
+      services.documents.deleteAllDocuments(),
     ]);
   }
 

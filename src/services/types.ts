@@ -1,9 +1,12 @@
+import type { CompoundMapComponent } from './CompoundMap';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerComponent } from './DateTimePicker';
 import type { Display } from './display';
+import type { Documents } from './documents';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { Locale } from './locale';
+import type { Photos } from './photos';
 import type { Scanner } from './scanner';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
@@ -16,12 +19,15 @@ export interface ServerAddresses {
 /** What the app needs from the phone. The entry point chooses the implementations. */
 export interface Services {
   server: ServerAddresses;
+  CompoundMap: CompoundMapComponent;
   connectivity: Connectivity;
   DateTimePicker: DateTimePickerComponent;
   display: Display;
   haptics: Haptics;
   links: Links;
   locale: Locale;
+  photos: Photos;
+  documents: Documents;
   scanner: Scanner;
   sharing: Sharing;
   tokenStorage: TokenStorage;

@@ -5,10 +5,19 @@ from geeran.common.models import Record
 
 
 class NotificationKind(models.TextChoices):
-    REGISTRATION_APPROVED = "registration_approved"
-    REGISTRATION_REJECTED = "registration_rejected"
-    CO_OWNER_ADDED = "co_owner_added"
-    PERMIT_USED = "permit_used"
+    """The comment beside each kind names its record and its parameters."""
+
+    REGISTRATION_APPROVED = "registration_approved"  # registration; unit
+    REGISTRATION_REJECTED = "registration_rejected"  # registration; unit
+    CO_OWNER_ADDED = "co_owner_added"  # the new owner; name, unit
+    PERMIT_USED = "permit_used"  # pass; name
+    MANUAL_ENTRY = "manual_entry"  # gate event; name, unit
+    MAINTENANCE_UPDATED = "maintenance_updated"  # request; category, status, cost (empty before a quote)
+    FEEDBACK_REPLIED = "feedback_replied"  # feedback; subject
+    ALERT_PUBLISHED = "alert_published"  # announcement; title
+    LISTING_APPROVED = "listing_approved"  # listing; unit
+    LISTING_REJECTED = "listing_rejected"  # listing; unit
+    BOOKING_CANCELLED = "booking_cancelled"  # booking; facility, date, time
 
 
 class Notification(Record):

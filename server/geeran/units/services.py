@@ -4,15 +4,19 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from geeran.accounts.models import User, UserStatus
+from geeran.accounts.models import Role, User, UserStatus
 from geeran.common.errors import CommonReason, RefusalError
 from geeran.notifications.models import NotificationKind
-from geeran.notifications.services import notify_users
+from geeran.notifications.services import notify_users, publish_change
 from geeran.units.models import Ownership, Registration, RegistrationStatus, Unit
 from geeran.units.reasons import UnitReason
 from geeran.units.selectors import list_owner_ids
 
 MAX_PENDING_REGISTRATION_COUNT = 10
+
+
+def publish_registration_change(user_id: UUID) -> None:
+    publish_change("registrations", "me", "queue-counts", "units", "users", user_ids=[user_id], roles=[Role.STAFF])
 
 
 @transaction.atomic
@@ -36,6 +40,7 @@ def create_registration(*, user_id: UUID, full_name: str, phone: str, building: 
     user.full_name = full_name
     user.phone = phone
     user.save(update_fields=["full_name", "phone", "status"])
+    publish_registration_change(user.id)
     return Registration.objects.create(user=user, building=building, unit_number=unit_number)
 
 
@@ -78,6 +83,7 @@ def approve_registration(*, registration_id: UUID | str) -> None:
         record_id=registration.id,
         parameters={"unit": unit.label},
     )
+    publish_registration_change(registration.user_id)
 
 
 @transaction.atomic
@@ -94,3 +100,4 @@ def reject_registration(*, registration_id: UUID | str, rejection_reason: str) -
         record_id=registration.id,
         parameters={"unit": registration.unit_label},
     )
+    publish_registration_change(registration.user_id)

@@ -15,7 +15,14 @@ import { brand, sizes, spacing } from '@/theme';
 function ConsoleTabBar({ state, navigation }: BottomTabBarProps) {
   const counts = useQueueCountsQuery().data;
   const activeName = state.routes[state.index]?.name;
-  const tabs = [{ name: 'registrations', count: counts?.registrations }] as const;
+  const tabs = [
+    { name: 'registrations', count: counts?.registrations },
+    { name: 'maintenance', count: undefined },
+    { name: 'feedback', count: undefined },
+    { name: 'announcements', count: undefined },
+    { name: 'facilities', count: undefined },
+    { name: 'rentals', count: undefined },
+  ] as const;
   const menuButton = (
     <RoundButton icon="menu" variant="overlay" label={t('staff.menu')} onPress={() => router.push('/staff/menu')} />
   );

@@ -1,17 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column } from '@/components/Layout/Layout';
-import { CardRow } from '@/components/ListRow/ListRow';
 import { useRefreshControl } from '@/components/Screen/useRefreshControl';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { NoUnitCard } from '@/components/UnitRequired/UnitRequired';
+import { PendingQuotes } from '@/features/maintenance';
 import { useSelectedUnit } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 
 import { HomeBanner } from './HomeBanner';
 import { MyPassShortcut } from './MyPassShortcut';
+import { ServiceTiles } from './ServiceTiles';
 
 export function ServicesScreen() {
   const queryClient = useQueryClient();
@@ -22,13 +23,9 @@ export function ServicesScreen() {
       <HomeBanner />
       <Column style={styles.content}>
         {unit ? <MyPassShortcut /> : <NoUnitCard />}
-        <CardRow
-          icon="key"
-          tone="violet"
-          title={t('gate.tenants.tab')}
-          subtitle={t('home.tenantsHint')}
-          onPress={() => router.push('/tenants')}
-        />
+        <PendingQuotes />
+        <SectionTitle title={t('home.tabs.services')} />
+        <ServiceTiles />
       </Column>
     </ScrollView>
   );

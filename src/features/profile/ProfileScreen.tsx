@@ -6,7 +6,7 @@ import { Card } from '@/components/Card/Card';
 import { InitialsAvatar } from '@/components/InitialsAvatar/InitialsAvatar';
 import { LabelledValue } from '@/components/LabelledValue/LabelledValue';
 import { Column, layoutStyles } from '@/components/Layout/Layout';
-import { RowGroup } from '@/components/ListRow/ListRow';
+import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
 import { Screen } from '@/components/Screen/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
@@ -53,6 +53,13 @@ export function ProfileScreen() {
       </RowGroup>
       {status !== 'approved' && <SettingsRows />}
       <RowGroup>
+        {role === 'owner' && status === 'approved' && (
+          <ListRow
+            icon="notifications"
+            title={t('account.profile.notifications')}
+            onPress={() => router.push('/notification-settings')}
+          />
+        )}
         <SignOutRow />
       </RowGroup>
     </Screen>

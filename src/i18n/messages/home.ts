@@ -11,6 +11,14 @@ export const home = defineMessages(
     switchUnit: 'Unit {{unit}}. Switch unit',
     myPassHint: 'Tap to show at the gate',
     invite: 'Invite',
+    tiles: {
+      maintenance: 'Maintenance',
+      facilities: 'Facilities',
+      rentals: 'Rentals',
+      feedback: 'Complaints',
+      emergency: 'Emergency',
+      map: 'Map',
+    },
     tenantsHint: 'Passes for the people who rent from you',
   },
   {
@@ -23,6 +31,14 @@ export const home = defineMessages(
     switchUnit: 'الوحدة {{unit}}. تغيير الوحدة',
     myPassHint: 'اضغط لعرضه عند البوابة',
     invite: 'دعوة',
+    tiles: {
+      maintenance: 'الصيانة',
+      facilities: 'المرافق',
+      rentals: 'الإيجارات',
+      feedback: 'الشكاوى',
+      emergency: 'الطوارئ',
+      map: 'الخريطة',
+    },
     tenantsHint: 'تصاريح من يستأجرون منك',
   },
 );

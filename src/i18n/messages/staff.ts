@@ -4,7 +4,14 @@ export const staff = defineMessages(
   {
     title: 'Management',
     menu: 'Menu',
-    tabs: { registrations: 'Registrations' },
+    tabs: {
+      registrations: 'Registrations',
+      maintenance: 'Maintenance queue',
+      feedback: 'Complaints',
+      announcements: 'Announcements',
+      facilities: 'Facilities',
+      rentals: 'Rentals review',
+    },
     approve: 'Approve',
     reject: 'Reject',
     rejectionReason: 'Reason',
@@ -40,7 +47,14 @@ export const staff = defineMessages(
   {
     title: 'الإدارة',
     menu: 'القائمة',
-    tabs: { registrations: 'طلبات التسجيل' },
+    tabs: {
+      registrations: 'طلبات التسجيل',
+      maintenance: 'طلبات الصيانة',
+      feedback: 'الشكاوى',
+      announcements: 'الأخبار',
+      facilities: 'المرافق',
+      rentals: 'مراجعة الإيجارات',
+    },
     approve: 'موافقة',
     reject: 'رفض',
     rejectionReason: 'السبب',

@@ -12,7 +12,7 @@ from geeran.accounts.services import update_profile
 from geeran.accounts.sessions import start_session
 from geeran.accounts.sign_in import issue_sign_in_code, verify_sign_in_code
 from geeran.accounts.viewsets import ApiViewSet
-from geeran.administration.serializers import AccountSerializer, SignInSerializer, UpdateAccountSerializer
+from geeran.administration.serializers.account import AccountSerializer, SignInSerializer, UpdateAccountSerializer
 
 
 class SignInViewSet(ApiViewSet[User]):

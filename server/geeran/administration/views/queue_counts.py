@@ -4,7 +4,7 @@ from rest_framework.response import Response
 from geeran.accounts.models import User
 from geeran.accounts.permissions import STAFF
 from geeran.accounts.viewsets import ApiViewSet
-from geeran.administration.serializers import QueueCountsSerializer
+from geeran.administration.serializers.queue_counts import QueueCountsSerializer
 from geeran.units.models import Registration, RegistrationStatus
 
 

@@ -10,7 +10,7 @@ from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from geeran.accounts.models import User
+from geeran.accounts.models import Role, User
 from geeran.common.errors import CommonReason, RefusalError
 from geeran.gate.models import (
     DenialReason,
@@ -25,7 +25,7 @@ from geeran.gate.models import (
 from geeran.gate.payloads import is_payload_authentic, parse_payload
 from geeran.gate.reasons import GateReason
 from geeran.notifications.models import NotificationKind
-from geeran.notifications.services import notify_users
+from geeran.notifications.services import notify_users, publish_change
 
 RECORDING_TIMEOUT = timedelta(minutes=2)
 TYPED_FAILURE_PERIOD = timedelta(minutes=5)
@@ -158,4 +158,5 @@ def record_direction(*, guard: User, event_id: UUID | str, direction: Direction)
     if event.direction is None:
         # Raised after the commit, so that the log keeps the denial.
         raise RefusalError(GateReason[str(event.reason).upper()])
+    publish_change("passes", "gate-events", user_ids=[event.gate_pass.issuer_id], roles=[Role.STAFF])
     return event

@@ -6,7 +6,7 @@ from geeran.accounts.permissions import GUARDS
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.common.compound_time import get_compound_today, get_day_start
 from geeran.gate.models import GateEvent
-from geeran.gate.serializers import GateEventSerializer
+from geeran.gate.serializers.scans import GateEventSerializer
 
 
 class GateEventViewSet(ApiViewSet[GateEvent]):

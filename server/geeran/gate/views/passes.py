@@ -8,7 +8,7 @@ from geeran.accounts.permissions import OWNERS
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.gate.models import GatePass, PassKind
 from geeran.gate.payloads import PASS_ID_LENGTH
-from geeran.gate.serializers import (
+from geeran.gate.serializers.passes import (
     CreatePermitSerializer,
     GatePassSerializer,
     MovementSerializer,

@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from geeran.accounts.permissions import GUARDS
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.gate.models import GateEvent
-from geeran.gate.serializers import (
+from geeran.gate.serializers.scans import (
     CreateScanSerializer,
     GateEventSerializer,
     RecordDirectionSerializer,

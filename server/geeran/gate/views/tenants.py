@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from geeran.accounts.permissions import OWNERS
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.gate.models import Tenant
-from geeran.gate.serializers import CreateTenantSerializer, TenantSerializer, UpdateTenantSerializer
+from geeran.gate.serializers.tenants import CreateTenantSerializer, TenantSerializer, UpdateTenantSerializer
 from geeran.gate.services.tenants import create_tenant, remove_tenant, update_tenant
 from geeran.units.selectors import filter_by_owner
 from geeran.units.serializers import UnitQuerySerializer

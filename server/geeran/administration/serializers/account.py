@@ -47,9 +47,3 @@ class UpdateAccountSerializer(Serializer):
 class SignInSerializer(Serializer):
     token = serializers.CharField()
     user = AccountSerializer()
-
-
-class QueueCountsSerializer(Serializer):
-    """How many records wait for staff in each tab of the console."""
-
-    registrations = serializers.IntegerField()

@@ -1,0 +1,3 @@
+import type { CompoundMapComponent } from '@/services/CompoundMap';
+
+export const FakeCompoundMap: CompoundMapComponent = () => null;

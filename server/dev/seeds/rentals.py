@@ -1,0 +1,5 @@
+from dev.seeds.people import SamplePeople
+
+
+def seed_rentals(people: SamplePeople) -> None:
+    pass

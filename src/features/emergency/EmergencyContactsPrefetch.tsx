@@ -1,0 +1,3 @@
+export function EmergencyContactsPrefetch() {
+  return null;
+}

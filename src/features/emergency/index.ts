@@ -1,0 +1,1 @@
+export { EmergencyContactsPrefetch } from './EmergencyContactsPrefetch';

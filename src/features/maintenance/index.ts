@@ -1,0 +1,1 @@
+export { PendingQuotes } from './PendingQuotes';

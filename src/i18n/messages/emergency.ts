@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const emergency = defineMessages({ errors: {} }, { errors: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const maintenance = defineMessages({ errors: {} }, { errors: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const news = defineMessages({ errors: {} }, { errors: {} });
