@@ -164,6 +164,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /media:
+    post:
+      operationId: media_create
+      description: Takes a JPEG, PNG or WebP image of at most 10 MB and 16 megapixels.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadPhotoRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /media/{key}:
+    get:
+      operationId: media_retrieve
+      description: Readable by its uploader and by those who can read the record that
+        it is attached to.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      - in: query
+        name: variant
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          x-spec-enum-id: 2bc20af6bc64b19b
+          default: full
+          minLength: 1
+      tags:
+      - media
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /passes:
     get:
       operationId: passes_list
@@ -1247,6 +1320,14 @@ components:
         leaseEnd:
           type: string
           format: date
+    Photo:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+      required:
+      - key
     QueueCounts:
       type: object
       description: How many records wait for staff in each tab of the console.
@@ -1498,6 +1579,14 @@ components:
       - id
       - label
       - number
+    UploadPhotoRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     User:
       type: object
       properties:
@@ -1569,6 +1658,7 @@ components:
           - forbidden
           - idempotency_conflict
           - invalid_code
+          - invalid_image
           - invalid_input
           - invalid_transition
           - lease_ended
@@ -1577,14 +1667,17 @@ components:
           - not_found
           - not_yet_valid
           - pending
+          - photo_not_found
           - rate_limited
           - registration_pending
           - revoked
           - scan_expired
           - server_error
           - service_unavailable
+          - storage_unavailable
           - too_large
           - too_many_attempts
+          - too_many_pixels
           - too_many_registrations
           - unauthenticated
           - unit_not_owned

@@ -9,7 +9,7 @@ import type { Submission } from '@/api/types';
 import { deleteDraft, saveDraft } from '@/redux/slices/drafts';
 import { useAppStore } from '@/redux/store';
 
-interface SubmitFormOptions<Values extends FieldValues> {
+export interface SubmitFormOptions<Values extends FieldValues> {
   schema: z.ZodMiniType<Values, Values>;
   defaultValues: NoInfer<Values>;
   /** Keeps what is typed under this ID across restarts, until it is submitted or the user signs out. */

@@ -1,7 +1,13 @@
-import type { FakeRoutes } from '../records';
+import { addRecord, createId, type FakeRoutes } from '../records';
 
 export function createPhotosResource() {
-  const routes = {} satisfies Partial<FakeRoutes>;
+  const uploads: { key: string }[] = [];
 
-  return { records: {}, routes };
+  const routes = {
+    'POST /media': () => addRecord(uploads, { key: createId() }),
+    // The image component, not axios, requests this route.
+    'GET /media/{key}': () => undefined,
+  } satisfies Partial<FakeRoutes>;
+
+  return { records: { uploads }, routes };
 }
