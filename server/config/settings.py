@@ -89,9 +89,22 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_DEFAULT_QUEUE = REDIS_KEY_PREFIX
 CELERY_TASK_IGNORE_RESULT = True
-# A request must not wait for Redis. The periodic delivery sends what a failed publish leaves.
-CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_timeout": 0.25, "socket_connect_timeout": 0.25}
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": seconds, "options": {"expires": seconds}}
+    for task, seconds in {
+        "geeran.notifications.tasks.deliver_due_pushes": 10,
+        "geeran.announcements.tasks.fan_out_alerts": 10,
+        "geeran.common.tasks.delete_old_idempotency_keys": 3600,
+        "geeran.accounts.tasks.delete_expired_credentials": 3600,
+        "geeran.notifications.tasks.delete_old_notifications": 3600,
+        "geeran.media.tasks.delete_unattached_photos": 3600,
+        "geeran.gate.tasks.delete_expired_temporary_ids": 3600,
+    }.items()
+}
+
+PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL", default="")
+PUSH_APNS_TOPIC = env.str("PUSH_APNS_TOPIC", default="app.geeran.mobile")
+PUSH_SENDER = "geeran.notifications.gorush.GorushSender" if PUSH_GATEWAY_URL else None
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["geeran.accounts.authentication.SessionTokenAuthentication"],

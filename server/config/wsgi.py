@@ -2,5 +2,13 @@ import os
 
 from django.core.wsgi import get_wsgi_application
 
+from config import celery_app
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 application = get_wsgi_application()
+
+# A request must not wait for Redis. The periodic tasks deliver what a failed publish leaves behind.
+celery_app.conf.update(
+    task_publish_retry=False,
+    broker_transport_options={"max_retries": 0, "socket_timeout": 0.25, "socket_connect_timeout": 0.25},
+)

@@ -17,6 +17,8 @@ from config.settings import *  # noqa: E402, F403
 from config.settings import INSTALLED_APPS, MIDDLEWARE  # noqa: E402
 
 INSTALLED_APPS += ["dev"]
+ROOT_URLCONF = "dev.urls"
+PUSH_SENDER = "dev.push.FakePushSender"
 
 # The browser preview calls the API from another origin. A phone does not.
 MIDDLEWARE += ["corsheaders.middleware.CorsMiddleware"]

@@ -1,4 +1,7 @@
 from rest_framework.routers import SimpleRouter
 
+from geeran.announcements.views import AnnouncementViewSet
+
 router = SimpleRouter(trailing_slash=False)
+router.register("announcements", AnnouncementViewSet)
 urlpatterns = router.urls

@@ -1,6 +1,8 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.utils import timezone
 
-from geeran.accounts.models import User
+from geeran.accounts.models import Session, User
 from geeran.common.models import Record
 
 
@@ -21,14 +23,38 @@ class NotificationKind(models.TextChoices):
 
 
 class Notification(Record):
-    """An inbox entry. While `delivered_at` is null it is also an outbox entry for push."""
+    """An inbox entry. While `push_due_at` is set it is also an outbox entry."""
 
-    user = models.ForeignKey(User, models.CASCADE, db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, related_name="notifications", db_index=False)
     kind = models.TextField(choices=NotificationKind)
     record_id = models.TextField()
     parameters = models.JSONField(default=dict)
-    read_at = models.DateTimeField(null=True)
-    delivered_at = models.DateTimeField(null=True)
+    is_read = models.BooleanField(default=False)
+    push_due_at = models.DateTimeField(null=True, default=timezone.now)
 
     class Meta:
-        indexes = [models.Index(fields=["user", "-created_at"], name="notification_inbox")]
+        indexes = [
+            models.Index(fields=["user", "-created_at"], name="notification_inbox"),
+            models.Index(
+                fields=["-push_due_at"], condition=models.Q(push_due_at__isnull=False), name="notification_outbox"
+            ),
+        ]
+
+
+class NotificationSettings(models.Model):
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="notification_settings")
+    # These kinds reach the inbox and are not pushed.
+    muted_kinds = ArrayField(models.TextField(choices=NotificationKind), default=list)
+
+
+class Platform(models.TextChoices):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class Device(models.Model):
+    """Belongs to a session, so that signing out stops the pushes."""
+
+    push_handle = models.TextField(primary_key=True)
+    platform = models.TextField(choices=Platform)
+    session = models.ForeignKey(Session, models.CASCADE, related_name="devices")

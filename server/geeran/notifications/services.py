@@ -1,17 +1,13 @@
-import logging
 from collections.abc import Iterable
-from functools import partial
 from uuid import UUID
 
 from django.db import transaction
-from kombu.exceptions import OperationalError
 
-from geeran.accounts.models import Role
+from geeran.accounts.models import Role, Session
+from geeran.common.jobs import enqueue_after_commit
 from geeran.notifications.live import get_role_group, get_user_group
-from geeran.notifications.models import Notification, NotificationKind
+from geeran.notifications.models import Device, Notification, NotificationKind
 from geeran.notifications.tasks import dispatch_change
-
-logger = logging.getLogger(__name__)
 
 
 def notify_users(
@@ -24,17 +20,17 @@ def notify_users(
     )
 
 
-def enqueue_change(resources: list[str], groups: list[str]) -> None:
-    try:
-        dispatch_change.delay(resources, groups)
-    except OperationalError:
-        logger.warning("Redis is unavailable; pending notifications wait for the periodic delivery.")
-
-
 def publish_change(*resources: str, user_ids: Iterable[UUID] = (), roles: Iterable[Role] = ()) -> None:
     """After the commit, tell the open apps of `user_ids` and `roles` to refetch `resources`.
 
     A resource is the first segment of its route, such as "passes". Each call costs one Redis round trip.
     """
     groups = [*map(get_user_group, user_ids), *map(get_role_group, roles)]
-    transaction.on_commit(partial(enqueue_change, list(resources), groups))
+    enqueue_after_commit(dispatch_change, list(resources), groups)
+
+
+@transaction.atomic
+def register_device(*, session: Session, platform: str, push_handle: str) -> None:
+    """The handle moves to `session` from any earlier one, so a phone gets only its current account's pushes."""
+    session.devices.exclude(push_handle=push_handle).delete()
+    Device.objects.update_or_create(push_handle=push_handle, defaults={"session": session, "platform": platform})

@@ -1,4 +1,13 @@
+from django.urls import path
 from rest_framework.routers import SimpleRouter
 
+from geeran.notifications.views import DeviceViewSet, NotificationSettingsViewSet, NotificationViewSet
+
 router = SimpleRouter(trailing_slash=False)
-urlpatterns = router.urls
+router.register("notifications", NotificationViewSet)
+router.register("devices", DeviceViewSet, basename="device")
+
+urlpatterns = [
+    path("notification-settings", NotificationSettingsViewSet.as_view({"get": "retrieve", "put": "update"})),
+    *router.urls,
+]
