@@ -22,6 +22,7 @@ export function createAppConfig(projectRoot: string): ExpoConfig {
     android: {
       package: APPLICATION_ID,
       allowBackup: false,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: { foregroundImage: resolveAsset('icons/mark.png'), backgroundColor: BRAND_NAVY },
       blockedPermissions: [
         'android.permission.RECORD_AUDIO',
@@ -35,6 +36,10 @@ export function createAppConfig(projectRoot: string): ExpoConfig {
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-image-picker', { microphonePermission: false }],
       ['expo-localization', { supportedLocales: ['en', 'ar'] }],
+      [
+        'expo-notifications',
+        { icon: resolveAsset('icons/notification.png'), color: BRAND_NAVY, defaultChannel: 'default' },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       '@react-native-community/datetimepicker',
     ],

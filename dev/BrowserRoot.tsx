@@ -1,4 +1,5 @@
 import { AppRoot } from '@/root/AppRoot';
+import type { PermissionState } from '@/services/permissions';
 import type { ServerAddresses, Services } from '@/services/types';
 import { View } from 'react-native';
 
@@ -16,13 +17,17 @@ import { fakeDocuments } from './browser/fakeDocuments';
 import { fakePhotos } from './browser/fakePhotos';
 import { fakeScanner } from './browser/fakeScanner';
 import { fakeSharing } from './browser/fakeSharing';
+import { createFakePushService } from './createFakePushService';
 import { getServerAddresses } from './serverAddresses';
 
 // The end-to-end tests run their server on free ports, and set this before the page loads.
 const { testServerAddresses } = window as { testServerAddresses?: ServerAddresses };
 
+const server = testServerAddresses ?? getServerAddresses(location.hostname);
+const pushPermission = (localStorage.getItem('fakePushPermission') ?? 'granted') as PermissionState;
+
 const services: Services = {
-  server: testServerAddresses ?? getServerAddresses(location.hostname),
+  server,
   CompoundMap: FakeCompoundMap,
   connectivity: fakeConnectivity,
   DateTimePicker: FakeDateTimePicker,
@@ -32,6 +37,7 @@ const services: Services = {
   locale: fakeLocale,
   photos: fakePhotos,
   documents: fakeDocuments,
+  push: createFakePushService(server.apiUrl, pushPermission),
   scanner: fakeScanner,
   sharing: fakeSharing,
   tokenStorage: fakeTokenStorage,

@@ -10,6 +10,8 @@ const ICON_CROP = { left: 152, top: 140, width: 720, height: 720 };
 async function generateIcons(): Promise<void> {
   const mark = sharp(`${DIRECTORY}/mark.svg`);
   await mark.clone().toFile(`${DIRECTORY}/mark.png`);
+  // Android draws only the shape of a notification icon.
+  await mark.clone().extract(ICON_CROP).resize(96).linear(0, 255).toFile(`${DIRECTORY}/notification.png`);
   await mark.extract(ICON_CROP).resize(SIZE).flatten({ background: brand.navy }).toFile(`${DIRECTORY}/icon.png`);
 }
 

@@ -32,9 +32,15 @@ export function runManagementCommand(env: NodeJS.ProcessEnv, ...args: string[]):
   });
 }
 
-export function listServerCommands({ host, apiPort }: ServerOptions): { name: string; command: string }[] {
+export function listServerCommands({ host, apiPort, socketPort }: ServerOptions): { name: string; command: string }[] {
   return [
     { name: 'api', command: `gunicorn config.wsgi --bind ${host}:${apiPort} --threads 4 --reload --log-level error` },
+    {
+      name: 'socket',
+      command: `uvicorn config.asgi:application --host ${host} --port ${socketPort} --lifespan off --log-level warning`,
+    },
+    { name: 'worker', command: 'celery --app config --quiet worker --pool solo --without-mingle --without-gossip' },
+    { name: 'beat', command: 'celery --app config --quiet beat --scheduler celery.beat:Scheduler' },
     { name: 'mail', command: 'python manage.py run_mail_inbox' },
   ];
 }

@@ -13,6 +13,10 @@ export function createFakeServices() {
     token: null as string | null,
     isOnline: true,
     cameraPermission: 'granted' as PermissionState,
+    pushPermission: 'granted' as PermissionState,
+    /** The notification whose tap launched the app. */
+    launchNotificationId: null as string | null,
+    receivePush: () => {},
     connectivityListener: (_isOnline: boolean) => {},
   };
 
@@ -38,6 +42,22 @@ export function createFakeServices() {
     },
     photos: createFakePhotos(),
     documents: createFakeDocuments(),
+    push: {
+      platform: 'android',
+      getPermission: async () => phone.pushPermission,
+      requestPermission: jest.fn(async () => phone.pushPermission),
+      register: jest.fn(async () => 'push-handle'),
+      unregister: jest.fn(async () => undefined),
+      onReceive(listener) {
+        phone.receivePush = listener;
+        return () => undefined;
+      },
+      onOpen(listener) {
+        if (phone.launchNotificationId) listener(phone.launchNotificationId);
+        phone.launchNotificationId = null;
+        return () => undefined;
+      },
+    },
     scanner: {
       getPermission: async () => phone.cameraPermission,
       requestPermission: async () => (phone.cameraPermission = 'granted'),

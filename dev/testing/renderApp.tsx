@@ -11,6 +11,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { createFakeApi } from '../api/createFakeApi';
 
 import { createFakeServices } from './createFakeServices';
+import { installFakeWebSocket } from './installFakeWebSocket';
 
 export { screen };
 
@@ -41,6 +42,7 @@ export function createTestApp(account: Partial<Account> | null = {}) {
   const { phone, services } = createFakeServices();
   Object.assign(api.account.me, account);
   httpClient.defaults.adapter = api.adapter;
+  const sockets = installFakeWebSocket();
   let app: StartedApp | undefined;
 
   async function launchApp(path: string, shouldSignIn: boolean): Promise<void> {
@@ -61,6 +63,7 @@ export function createTestApp(account: Partial<Account> | null = {}) {
     api,
     phone,
     services,
+    sockets,
     open: (path = '/') => launchApp(path, account !== null),
     /** A cold start: only what the phone has stored survives. */
     async restart(path = '/') {

@@ -33,6 +33,10 @@ export function setSessionToken(token: string | null): void {
   sessionToken = token;
 }
 
+export function getSessionToken(): string | null {
+  return sessionToken;
+}
+
 export function getAuthorizationHeaders(): Record<string, string> {
   return sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
 }

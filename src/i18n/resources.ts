@@ -45,6 +45,7 @@ export function collectMessages(language: Language) {
       ...gate[language].errors,
       ...guard[language].errors,
       ...maintenance[language].errors,
+      ...news[language].errors,
       ...photos[language].errors,
       ...rentals[language].errors,
     },

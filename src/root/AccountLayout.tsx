@@ -6,9 +6,12 @@ import type { Account } from '@/api/services/account';
 import { QueryFallback } from '@/components/QueryState/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
 import { EmergencyContactsPrefetch } from '@/features/emergency';
+import { expectsPushes, PushReceiver } from '@/features/notifications';
 import { useAccountQuery, useUpdateAccountMutation } from '@/hooks/queries/account';
 import { AccountContext, useAccount } from '@/hooks/useAccount';
 import { getLanguage, t } from '@/i18n';
+
+import { useLiveUpdates } from './useLiveUpdates';
 
 const HOME_PATHS = { unapproved: '/status', owner: '/services', guard: '/guard/scan', staff: '/staff/registrations' };
 
@@ -40,6 +43,7 @@ export function AccountLayout() {
   const accountQuery = useAccountQuery();
   const account = accountQuery.data;
   useLanguageSync(account);
+  useLiveUpdates(account !== undefined && account.status !== 'disabled');
 
   if (!account) {
     return (
@@ -51,6 +55,7 @@ export function AccountLayout() {
   return (
     <AccountContext value={account}>
       {account.status === 'approved' && <EmergencyContactsPrefetch />}
+      {expectsPushes(account) && <PushReceiver />}
       <Portal.Host>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="index" />

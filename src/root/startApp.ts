@@ -53,13 +53,15 @@ export async function startApp(services: Services): Promise<StartedApp> {
     setSessionToken(null);
     store.dispatch(markSignedOut());
     queryClient.clear();
-    await Promise.all([
+    await Promise.allSettled([
       persistor.flush(),
       tokenStorage.deleteToken(),
       // iOS caches images by URI, whatever the token.
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
       services.photos.deleteAllPhotos(),
+      // Without a connection the server has not been told, so the handle itself must stop working.
+      services.push.unregister(),
       services.documents.deleteAllDocuments(),
     ]);
   }

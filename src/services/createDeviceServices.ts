@@ -7,6 +7,7 @@ import { deviceHaptics } from './haptics';
 import { deviceLinks } from './links';
 import { deviceLocale } from './locale';
 import { devicePhotos } from './photos';
+import { devicePushService } from './push';
 import { deviceScanner } from './scanner';
 import { deviceSharing } from './sharing';
 import { deviceTokenStorage } from './tokenStorage';
@@ -24,6 +25,7 @@ export function createDeviceServices(server: ServerAddresses): Services {
     locale: deviceLocale,
     photos: devicePhotos,
     documents: deviceDocuments,
+    push: devicePushService,
     scanner: deviceScanner,
     sharing: deviceSharing,
     tokenStorage: deviceTokenStorage,

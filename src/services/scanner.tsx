@@ -1,9 +1,10 @@
-import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
-/** 'blocked' means that only the phone's settings can grant the permission. */
-export type PermissionState = 'granted' | 'askable' | 'blocked';
+import { getPermissionState, type PermissionState } from './permissions';
+
+export type { PermissionState };
 
 export interface ScannerViewProps {
   isTorchOn: boolean;
@@ -15,11 +16,6 @@ export interface Scanner {
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
   View: ComponentType<ScannerViewProps>;
-}
-
-function getPermissionState({ granted, canAskAgain }: PermissionResponse): PermissionState {
-  if (granted) return 'granted';
-  return canAskAgain ? 'askable' : 'blocked';
 }
 
 function DeviceScannerView({ isTorchOn, onCode }: ScannerViewProps) {

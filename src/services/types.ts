@@ -7,6 +7,7 @@ import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { Locale } from './locale';
 import type { Photos } from './photos';
+import type { PushService } from './push';
 import type { Scanner } from './scanner';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
@@ -28,6 +29,7 @@ export interface Services {
   locale: Locale;
   photos: Photos;
   documents: Documents;
+  push: PushService;
   scanner: Scanner;
   sharing: Sharing;
   tokenStorage: TokenStorage;

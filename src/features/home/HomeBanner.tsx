@@ -7,6 +7,7 @@ import { BannerHeader } from '@/components/BannerHeader/BannerHeader';
 import { InitialsAvatar } from '@/components/InitialsAvatar/InitialsAvatar';
 import { Row } from '@/components/Layout/Layout';
 import { UnitPill } from '@/components/UnitPill/UnitPill';
+import { InboxButton } from '@/features/notifications';
 import { useAccount } from '@/hooks/useAccount';
 import { useCompoundNow } from '@/hooks/useClock';
 import { t } from '@/i18n';
@@ -39,6 +40,7 @@ export function HomeBanner() {
         <Row isFlexible>
           <UnitPill />
         </Row>
+        <InboxButton />
       </Row>
       <AppText
         variant="title"

@@ -6,6 +6,7 @@ import { useRefreshControl } from '@/components/Screen/useRefreshControl';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { NoUnitCard } from '@/components/UnitRequired/UnitRequired';
 import { PendingQuotes } from '@/features/maintenance';
+import { LatestNews } from '@/features/news';
 import { useSelectedUnit } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
@@ -26,6 +27,7 @@ export function ServicesScreen() {
         <PendingQuotes />
         <SectionTitle title={t('home.tabs.services')} />
         <ServiceTiles />
+        <LatestNews />
       </Column>
     </ScrollView>
   );

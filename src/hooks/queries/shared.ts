@@ -90,10 +90,12 @@ export function useDetailQuery<Item extends Identified>(
 export function useWriteMutation<Variables, Result extends Identified | undefined>(
   resources: [string, ...string[]],
   mutationFn: (variables: Variables) => Promise<Result>,
+  { hasOwnErrorUi = false } = {},
 ) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
+    meta: { hasOwnErrorUi },
     onSettled: (record, error) => {
       if (error?.isTransient) return;
       if (record) queryClient.setQueryData(getDetailKey(resources[0], record.id), record);

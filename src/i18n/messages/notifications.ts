@@ -1,3 +1,48 @@
 import { defineMessages } from '../defineMessages';
 
-export const notifications = defineMessages({ errors: {} }, { errors: {} });
+export const notifications = defineMessages(
+  {
+    title: 'Notifications',
+    unread: 'Unread',
+    readAll: 'Mark all as read',
+    emptyTitle: 'Nothing yet',
+    emptyMessage: 'We will tell you here when a visitor arrives or management answers.',
+    settingsNote: 'What you switch off still appears under the bell.',
+    deniedTitle: 'Notifications are off',
+    deniedMessage: 'You will not hear when a visitor arrives or management sends an alert.',
+    allow: 'Allow notifications',
+    unavailableTitle: 'Notifications are not set up',
+    unavailableMessage: 'This phone could not be registered. Everything still appears under the bell.',
+    topics: {
+      gate: 'Visitors at the gate',
+      maintenance: 'Maintenance updates',
+      feedback: 'Replies to complaints',
+      alerts: 'Alerts from management',
+      bookings: 'Cancelled bookings',
+      listings: 'Rental listings',
+      units: 'Units and co-owners',
+    },
+  },
+  {
+    title: 'الإشعارات',
+    unread: 'غير مقروء',
+    readAll: 'تحديد الكل كمقروء',
+    emptyTitle: 'لا يوجد جديد',
+    emptyMessage: 'سنخبرك هنا عند وصول زائر أو رد الإدارة.',
+    settingsNote: 'ما توقفه هنا يظل ظاهرًا في قائمة الإشعارات.',
+    deniedTitle: 'الإشعارات متوقفة',
+    deniedMessage: 'لن يصلك إشعار عند وصول زائر أو صدور تنبيه من الإدارة.',
+    allow: 'السماح بالإشعارات',
+    unavailableTitle: 'الإشعارات غير مفعّلة',
+    unavailableMessage: 'تعذّر تسجيل هذا الهاتف. يظل كل شيء ظاهرًا في قائمة الإشعارات.',
+    topics: {
+      gate: 'وصول الزوار',
+      maintenance: 'تحديثات الصيانة',
+      feedback: 'الردود على الشكاوى',
+      alerts: 'تنبيهات الإدارة',
+      bookings: 'الحجوزات الملغاة',
+      listings: 'إعلانات الإيجار',
+      units: 'الوحدات والشركاء',
+    },
+  },
+);

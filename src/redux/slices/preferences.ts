@@ -8,9 +8,10 @@ interface PreferencesState {
   /** Null until the first launch has read the phone's language. */
   language: Language | null;
   theme: ThemePreference;
+  hasAskedForPush: boolean;
 }
 
-const initialState: PreferencesState = { language: null, theme: 'system' };
+const initialState: PreferencesState = { language: null, theme: 'system', hasAskedForPush: false };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -19,10 +20,13 @@ export const preferencesSlice = createSlice({
     saveLanguage: (state, action: PayloadAction<Language>) => {
       state.language = action.payload;
     },
+    markPushAsked: (state) => {
+      state.hasAskedForPush = true;
+    },
     saveTheme: (state, action: PayloadAction<ThemePreference>) => {
       state.theme = action.payload;
     },
   },
 });
 
-export const { saveLanguage, saveTheme } = preferencesSlice.actions;
+export const { markPushAsked, saveLanguage, saveTheme } = preferencesSlice.actions;

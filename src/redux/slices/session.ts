@@ -4,9 +4,11 @@ interface SessionState {
   /** The token is kept in the keychain alone, and counts only while this is true. */
   isSignedIn: boolean;
   selectedUnitId: string | null;
+  /** The handle that the server has for this session. */
+  pushHandle: string | null;
 }
 
-const initialState: SessionState = { isSignedIn: false, selectedUnitId: null };
+const initialState: SessionState = { isSignedIn: false, selectedUnitId: null, pushHandle: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -16,10 +18,13 @@ export const sessionSlice = createSlice({
       state.isSignedIn = true;
     },
     markSignedOut: () => initialState,
+    savePushHandle: (state, action: PayloadAction<string>) => {
+      state.pushHandle = action.payload;
+    },
     selectUnit: (state, action: PayloadAction<string>) => {
       state.selectedUnitId = action.payload;
     },
   },
 });
 
-export const { markSignedIn, markSignedOut, selectUnit } = sessionSlice.actions;
+export const { markSignedIn, markSignedOut, savePushHandle, selectUnit } = sessionSlice.actions;

@@ -1,0 +1,1 @@
+export { AnnouncementsTab as default } from '@/features/news/AnnouncementsTab';

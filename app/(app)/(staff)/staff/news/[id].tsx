@@ -1,0 +1,1 @@
+export { AnnouncementEditorScreen as default } from '@/features/news/AnnouncementEditorScreen';

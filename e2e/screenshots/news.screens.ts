@@ -1,0 +1,32 @@
+import { getButton, getField } from '../support/fixtures';
+
+import { captureScreen } from './captureScreen';
+
+captureScreen('news', { login: 'owner', path: '/news' });
+captureScreen('news-event', {
+  login: 'coOwner',
+  path: '/news',
+  prepare: (page) => getButton(page, /film night/).click(),
+});
+captureScreen('inbox', { login: 'owner', path: '/notifications' });
+captureScreen('notification-settings-denied', {
+  login: 'owner',
+  path: '/notification-settings',
+  beforeLoad: (page) => page.addInitScript(() => localStorage.setItem('fakePushPermission', 'blocked')),
+});
+captureScreen('staff-announcements', { login: 'staff', path: '/staff/announcements' });
+captureScreen('staff-announcement-edit', {
+  login: 'staff',
+  path: '/staff/announcements',
+  prepare: (page) => getButton(page, /film night/).click(),
+});
+captureScreen('staff-announcement-alert', {
+  login: 'staff',
+  path: '/staff/news/new',
+  async prepare(page, { news }) {
+    await page.getByRole('radio', { name: news.types.alert }).click();
+    await getField(page, news.editor.title).fill('Main gate closed tonight');
+    await getField(page, news.editor.body).fill('Use the north gate.');
+    await getButton(page, news.editor.publish).click();
+  },
+});

@@ -1,0 +1,2 @@
+export { InboxButton } from './InboxButton';
+export { expectsPushes, PushReceiver } from './PushReceiver';
