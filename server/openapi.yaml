@@ -3,6 +3,182 @@ info:
   title: Geeran API
   version: 1.0.0
 paths:
+  /announcements:
+    get:
+      operationId: announcements_list
+      description: Pinned first, then newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnnouncementList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: announcements_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateAnnouncementRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /announcements/{id}:
+    get:
+      operationId: announcements_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: announcements_partial_update
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateAnnouncementRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: announcements_destroy
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /announcements/{id}/read:
+    post:
+      operationId: announcements_read_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: auth_code_create
@@ -68,6 +244,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /devices:
+    post:
+      operationId: devices_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
   /gate-events:
     get:
       operationId: gate_events_list
@@ -231,6 +441,131 @@ paths:
                 type: string
                 format: binary
           description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notification-settings:
+    get:
+      operationId: notification_settings_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - notification-settings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: notification_settings_update
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - notification-settings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSettingsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: notifications_list
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: notifications_read_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: notifications_read_all_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: A refusal or a failure.
           content:
@@ -911,6 +1246,81 @@ components:
       - status
       - units
       - utcOffsetMinutes
+    Announcement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - news
+          - event
+          - alert
+          type: string
+          x-spec-enum-id: 104e93b106bbbc75
+        title:
+          type: string
+        body:
+          type: string
+        eventAt:
+          type: string
+          format: date-time
+          nullable: true
+        place:
+          type: string
+          nullable: true
+        pinned:
+          type: boolean
+        publishedAt:
+          type: string
+          format: date-time
+        isRead:
+          type: boolean
+          readOnly: true
+      required:
+      - body
+      - eventAt
+      - id
+      - isRead
+      - pinned
+      - place
+      - publishedAt
+      - title
+      - type
+    CreateAnnouncementRequest:
+      type: object
+      description: The type is fixed, because an alert is pushed only when it is published.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        eventAt:
+          type: string
+          format: date-time
+          nullable: true
+        place:
+          type: string
+          nullable: true
+          maxLength: 120
+        pinned:
+          type: boolean
+        type:
+          enum:
+          - news
+          - event
+          - alert
+          type: string
+          x-spec-enum-id: 104e93b106bbbc75
+      required:
+      - body
+      - title
+      - type
     CreateEmployeeRequest:
       type: object
       properties:
@@ -1031,6 +1441,39 @@ components:
       - name
       - phone
       - unitId
+    Device:
+      type: object
+      properties:
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        pushHandle:
+          type: string
+          maxLength: 1024
+          pattern: ^[!-~]+$
+      required:
+      - platform
+      - pushHandle
+    DeviceRequest:
+      type: object
+      properties:
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        pushHandle:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+      required:
+      - platform
+      - pushHandle
     GateEvent:
       type: object
       description: Has no pass ID, because a pass ID opens the gate. The holder's
@@ -1205,6 +1648,95 @@ components:
       - at
       - direction
       - id
+    Notification:
+      type: object
+      description: The title and body are in the account's language.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - registration_approved
+          - registration_rejected
+          - co_owner_added
+          - permit_used
+          - manual_entry
+          - maintenance_updated
+          - feedback_replied
+          - alert_published
+          - listing_approved
+          - listing_rejected
+          - booking_cancelled
+          type: string
+          x-spec-enum-id: 6c90447b59e0a11e
+        recordId:
+          type: string
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - createdAt
+      - id
+      - isRead
+      - kind
+      - recordId
+      - title
+    NotificationSettings:
+      type: object
+      properties:
+        mutedKinds:
+          type: array
+          items:
+            enum:
+            - registration_approved
+            - registration_rejected
+            - co_owner_added
+            - permit_used
+            - manual_entry
+            - maintenance_updated
+            - feedback_replied
+            - alert_published
+            - listing_approved
+            - listing_rejected
+            - booking_cancelled
+            type: string
+            x-spec-enum-id: 6c90447b59e0a11e
+          maxItems: 11
+      required:
+      - mutedKinds
+    NotificationSettingsRequest:
+      type: object
+      properties:
+        mutedKinds:
+          type: array
+          items:
+            enum:
+            - registration_approved
+            - registration_rejected
+            - co_owner_added
+            - permit_used
+            - manual_entry
+            - maintenance_updated
+            - feedback_replied
+            - alert_published
+            - listing_approved
+            - listing_rejected
+            - booking_cancelled
+            type: string
+            x-spec-enum-id: 6c90447b59e0a11e
+          maxItems: 11
+      required:
+      - mutedKinds
     OwnerCode:
       type: object
       properties:
@@ -1218,6 +1750,20 @@ components:
       - expiresInSeconds
       - payload
       - temporaryId
+    PaginatedAnnouncementList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
     PaginatedGateEventList:
       type: object
       required:
@@ -1260,6 +1806,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Movement'
+    PaginatedNotificationList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
     PaginatedRegistrationList:
       type: object
       required:
@@ -1304,6 +1864,28 @@ components:
           - ar
           type: string
           x-spec-enum-id: ac1757d67890d125
+    PatchedUpdateAnnouncementRequest:
+      type: object
+      description: The type is fixed, because an alert is pushed only when it is published.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        eventAt:
+          type: string
+          format: date-time
+          nullable: true
+        place:
+          type: string
+          nullable: true
+          maxLength: 120
+        pinned:
+          type: boolean
     PatchedUpdateTenantRequest:
       type: object
       properties:
@@ -1653,6 +2235,7 @@ components:
           - already_used
           - email_taken
           - email_unavailable
+          - event_details_missing
           - expired
           - expired_sign_in_code
           - forbidden
