@@ -1,4 +1,7 @@
 from rest_framework.routers import SimpleRouter
 
+from geeran.emergency.views import EmergencyContactViewSet
+
 router = SimpleRouter(trailing_slash=False)
+router.register("emergency-contacts", EmergencyContactViewSet)
 urlpatterns = router.urls

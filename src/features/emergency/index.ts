@@ -1,1 +1,2 @@
+export { CallManagementButton } from './CallManagementButton';
 export { EmergencyContactsPrefetch } from './EmergencyContactsPrefetch';

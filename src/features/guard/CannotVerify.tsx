@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button/Button';
+import { CallManagementButton } from '@/features/emergency';
 import { t } from '@/i18n';
 
 import { VerdictLayout } from './VerdictLayout';
@@ -14,6 +15,7 @@ export function CannotVerify({ wasRecording, onRetry, onClose }: CannotVerifyPro
   const buttons = (
     <>
       <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      <CallManagementButton />
       <Button variant="secondary" icon="scan" label={t('guard.scanAnother')} onPress={onClose} />
     </>
   );

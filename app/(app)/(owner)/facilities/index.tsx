@@ -1,0 +1,1 @@
+export { FacilityListScreen as default } from '@/features/facilities/owner/FacilityListScreen';

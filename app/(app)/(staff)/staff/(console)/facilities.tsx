@@ -1,0 +1,1 @@
+export { FacilitiesTab as default } from '@/features/facilities/staff/FacilitiesTab';

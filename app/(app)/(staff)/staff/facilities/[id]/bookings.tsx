@@ -1,0 +1,1 @@
+export { SlotBookingsScreen as default } from '@/features/facilities/staff/SlotBookingsScreen';

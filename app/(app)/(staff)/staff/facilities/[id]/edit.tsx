@@ -1,0 +1,1 @@
+export { FacilityEditorScreen as default } from '@/features/facilities/staff/FacilityFormScreen';

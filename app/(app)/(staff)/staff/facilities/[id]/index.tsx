@@ -1,0 +1,1 @@
+export { FacilityScheduleScreen as default } from '@/features/facilities/staff/FacilityScheduleScreen';
