@@ -244,6 +244,165 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings:
+    get:
+      operationId: bookings_list
+      description: Upcoming bookings are listed soonest first; any other list is latest
+        first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: facilityId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: period
+        schema:
+          enum:
+          - upcoming
+          - past
+          type: string
+          x-spec-enum-id: c7c05d5a0e6c24a9
+          minLength: 1
+        description: By the end of the slot.
+      - in: query
+        name: slotStart
+        schema:
+          type: string
+          format: time
+      - in: query
+        name: status
+        schema:
+          enum:
+          - confirmed
+          - cancelled
+          type: string
+          x-spec-enum-id: 637f52a6968ea4d9
+          minLength: 1
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: bookings_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateBookingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /bookings/{id}:
+    get:
+      operationId: bookings_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{id}/cancel:
+    post:
+      operationId: bookings_cancel_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /devices:
     post:
       operationId: devices_create
@@ -278,6 +437,447 @@ paths:
         schema:
           type: string
           maxLength: 100
+  /emergency-contacts:
+    get:
+      operationId: emergency_contacts_list
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - emergency-contacts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEmergencyContactList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: emergency_contacts_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - emergency-contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveEmergencyContactRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyContact'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /emergency-contacts/{id}:
+    get:
+      operationId: emergency_contacts_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - emergency-contacts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyContact'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: emergency_contacts_partial_update
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - emergency-contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSaveEmergencyContactRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyContact'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: emergency_contacts_destroy
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - emergency-contacts
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities:
+    get:
+      operationId: facilities_list
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - facilities
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFacilityList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: facilities_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - facilities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateFacilityRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /facilities/{id}:
+    get:
+      operationId: facilities_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - facilities
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: facilities_partial_update
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - facilities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateFacilityRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities/{id}/affected-bookings:
+    get:
+      operationId: facilities_affected_bookings_retrieve
+      description: Counts the future bookings that new hours, a deactivation or a
+        closure would cancel.
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - in: query
+        name: closeTime
+        schema:
+          type: string
+          format: time
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      - in: query
+        name: openTime
+        schema:
+          type: string
+          format: time
+      - in: query
+        name: slotMinutes
+        schema:
+          type: integer
+          maximum: 1440
+          minimum: 15
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - facilities
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AffectedBookings'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities/{id}/closures:
+    post:
+      operationId: facilities_closures_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - facilities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateClosureRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities/{id}/closures/{closure_id}:
+    delete:
+      operationId: facilities_closures_destroy
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: closure_id
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - facilities
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities/{id}/slots:
+    get:
+      operationId: facilities_slots_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - facilities
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DaySlots'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /gate-events:
     get:
       operationId: gate_events_list
@@ -1246,6 +1846,13 @@ components:
       - status
       - units
       - utcOffsetMinutes
+    AffectedBookings:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     Announcement:
       type: object
       properties:
@@ -1288,6 +1895,96 @@ components:
       - publishedAt
       - title
       - type
+    Booking:
+      type: object
+      properties:
+        facilityId:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        slotStart:
+          type: string
+          format: time
+        guests:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          description: Everyone, the owner included.
+        id:
+          type: string
+          format: uuid
+        facilityName:
+          type: string
+        facilityKind:
+          enum:
+          - pool
+          - court
+          - pitch
+          - gym
+          - hall
+          - garden
+          - other
+          type: string
+          x-spec-enum-id: 33aa354a1438f4ab
+        unitLabel:
+          type: string
+        ownerName:
+          type: string
+          nullable: true
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        cancellableUntil:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - confirmed
+          - cancelled
+          type: string
+          x-spec-enum-id: 637f52a6968ea4d9
+        isCancelledByStaff:
+          type: boolean
+      required:
+      - cancellableUntil
+      - date
+      - endsAt
+      - facilityId
+      - facilityKind
+      - facilityName
+      - guests
+      - id
+      - isCancelledByStaff
+      - ownerName
+      - slotStart
+      - startsAt
+      - status
+      - unitId
+      - unitLabel
+    Closure:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - id
+      - startDate
     CreateAnnouncementRequest:
       type: object
       description: The type is fixed, because an alert is pushed only when it is published.
@@ -1321,6 +2018,48 @@ components:
       - body
       - title
       - type
+    CreateBookingRequest:
+      type: object
+      properties:
+        facilityId:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        slotStart:
+          type: string
+          format: time
+        guests:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          description: Everyone, the owner included.
+      required:
+      - date
+      - facilityId
+      - guests
+      - slotStart
+      - unitId
+    CreateClosureRequest:
+      type: object
+      properties:
+        confirmedCancellationCount:
+          type: integer
+          minimum: 0
+          description: How many future bookings this change may cancel; see GET /facilities/{id}/affected-bookings.
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - startDate
     CreateEmployeeRequest:
       type: object
       properties:
@@ -1346,6 +2085,47 @@ components:
       - email
       - fullName
       - role
+    CreateFacilityRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+        kind:
+          enum:
+          - pool
+          - court
+          - pitch
+          - gym
+          - hall
+          - garden
+          - other
+          type: string
+          x-spec-enum-id: 33aa354a1438f4ab
+        capacityPerSlot:
+          type: integer
+          maximum: 10000
+          minimum: 1
+        slotMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 15
+        openTime:
+          type: string
+          format: time
+        closeTime:
+          type: string
+          format: time
+          description: At or before openTime, it means the next day.
+        active:
+          type: boolean
+      required:
+      - capacityPerSlot
+      - closeTime
+      - name
+      - openTime
+      - slotMinutes
     CreatePermitRequest:
       type: object
       properties:
@@ -1441,6 +2221,22 @@ components:
       - name
       - phone
       - unitId
+    DaySlots:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+        weeklyBookingLimit:
+          type: integer
+        weeklyBookingCount:
+          type: integer
+          description: The bookings of unitId in the week of date; 0 without unitId.
+      required:
+      - results
+      - weeklyBookingCount
+      - weeklyBookingLimit
     Device:
       type: object
       properties:
@@ -1474,6 +2270,79 @@ components:
       required:
       - platform
       - pushHandle
+    EmergencyContact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        number:
+          type: string
+        order:
+          type: integer
+        isManagement:
+          type: boolean
+      required:
+      - id
+      - isManagement
+      - label
+      - number
+      - order
+    Facility:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+          minLength: 2
+        kind:
+          enum:
+          - pool
+          - court
+          - pitch
+          - gym
+          - hall
+          - garden
+          - other
+          type: string
+          x-spec-enum-id: 33aa354a1438f4ab
+        capacityPerSlot:
+          type: integer
+          maximum: 10000
+          minimum: 1
+        slotMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 15
+        openTime:
+          type: string
+          format: time
+        closeTime:
+          type: string
+          format: time
+          description: At or before openTime, it means the next day.
+        active:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        closures:
+          type: array
+          items:
+            $ref: '#/components/schemas/Closure'
+          description: The closures that have not ended.
+      required:
+      - active
+      - capacityPerSlot
+      - closeTime
+      - closures
+      - id
+      - kind
+      - name
+      - openTime
+      - slotMinutes
     GateEvent:
       type: object
       description: Has no pass ID, because a pass ID opens the gate. The holder's
@@ -1764,6 +2633,48 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Announcement'
+    PaginatedBookingList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Booking'
+    PaginatedEmergencyContactList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmergencyContact'
+    PaginatedFacilityList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Facility'
     PaginatedGateEventList:
       type: object
       required:
@@ -1848,6 +2759,23 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Tenant'
+    PatchedSaveEmergencyContactRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 2
+          maxLength: 60
+        number:
+          type: string
+          minLength: 1
+        order:
+          type: integer
+          maximum: 1000
+          minimum: 0
+          description: The index to move to. A new contact goes last.
+        isManagement:
+          type: boolean
     PatchedUpdateAccountRequest:
       type: object
       properties:
@@ -1886,6 +2814,45 @@ components:
           maxLength: 120
         pinned:
           type: boolean
+    PatchedUpdateFacilityRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+        kind:
+          enum:
+          - pool
+          - court
+          - pitch
+          - gym
+          - hall
+          - garden
+          - other
+          type: string
+          x-spec-enum-id: 33aa354a1438f4ab
+        capacityPerSlot:
+          type: integer
+          maximum: 10000
+          minimum: 1
+        slotMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 15
+        openTime:
+          type: string
+          format: time
+        closeTime:
+          type: string
+          format: time
+          description: At or before openTime, it means the next day.
+        active:
+          type: boolean
+        confirmedCancellationCount:
+          type: integer
+          minimum: 0
+          description: How many future bookings this change may cancel; see GET /facilities/{id}/affected-bookings.
     PatchedUpdateTenantRequest:
       type: object
       properties:
@@ -1987,6 +2954,26 @@ components:
           maxLength: 500
       required:
       - rejectionReason
+    SaveEmergencyContactRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 2
+          maxLength: 60
+        number:
+          type: string
+          minLength: 1
+        order:
+          type: integer
+          maximum: 1000
+          minimum: 0
+          description: The index to move to. A new contact goes last.
+        isManagement:
+          type: boolean
+      required:
+      - label
+      - number
     Scan:
       type: object
       description: Has no pass ID, because a pass ID opens the gate. The holder's
@@ -2112,6 +3099,42 @@ components:
       required:
       - token
       - user
+    Slot:
+      type: object
+      properties:
+        slotStart:
+          type: string
+          format: time
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        cancellableUntil:
+          type: string
+          format: date-time
+        bookedGuests:
+          type: integer
+        freeCapacity:
+          type: integer
+        availability:
+          enum:
+          - open
+          - full
+          - past
+          - too_far
+          - closed
+          type: string
+          x-spec-enum-id: 3812b3c128ae8cea
+      required:
+      - availability
+      - bookedGuests
+      - cancellableUntil
+      - endsAt
+      - freeCapacity
+      - slotStart
+      - startsAt
     Tenant:
       type: object
       properties:
@@ -2233,11 +3256,16 @@ components:
           enum:
           - already_owner
           - already_used
+          - bookings_affected
+          - cancellation_too_late
+          - closure_ended
+          - closure_reversed
           - email_taken
           - email_unavailable
           - event_details_missing
           - expired
           - expired_sign_in_code
+          - facility_closed
           - forbidden
           - idempotency_conflict
           - invalid_code
@@ -2257,13 +3285,20 @@ components:
           - scan_expired
           - server_error
           - service_unavailable
+          - slot_exceeds_hours
+          - slot_full
+          - slot_in_past
+          - slot_off_grid
+          - slot_too_far
           - storage_unavailable
           - too_large
           - too_many_attempts
+          - too_many_contacts
           - too_many_pixels
           - too_many_registrations
           - unauthenticated
           - unit_not_owned
+          - weekly_limit_exceeded
           - window_ended
           - window_reversed
           - window_starts_too_early
