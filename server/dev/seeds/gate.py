@@ -8,6 +8,7 @@ from geeran.accounts.models import User
 from geeran.common.compound_time import get_compound_today
 from geeran.gate.models import Direction, GatePass, Relation
 from geeran.gate.payloads import build_payload
+from geeran.gate.services.gate_events import create_manual_entry
 from geeran.gate.services.passes import create_permit, revoke_pass
 from geeran.gate.services.scans import record_direction, scan_payload, scan_typed_id
 from geeran.gate.services.tenants import create_tenant
@@ -57,6 +58,13 @@ def seed_gate(people: SamplePeople) -> None:
     relative = invite_visitor(people.neighbours[0], "أحمد مصطفى", party_size=4, relation=Relation.RELATIVE)
     pass_gate(people.guard, relative, Direction.IN, Direction.OUT, Direction.IN)
     invite_visitor(people.owner, "Karim Fathy", party_size=2)
+    create_manual_entry(
+        guard=people.guard,
+        holder_name="Mahmoud Fawzy",
+        building="B7",
+        unit_number="3",
+        manual_reason="Pharmacy delivery",
+    )
 
     today = get_compound_today()
     create_tenant(

@@ -1,8 +1,12 @@
 from django.contrib.auth.base_user import AbstractBaseUser
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.utils import timezone
 
 from geeran.common.models import Record
+from geeran.common.search import SearchKey
+
+USER_SEARCH_FIELDS = ["full_name", "phone", "email"]
 
 
 class Role(models.TextChoices):
@@ -36,6 +40,12 @@ class User(Record, AbstractBaseUser):
     language = models.TextField(choices=Language, default=Language.ENGLISH)
 
     USERNAME_FIELD = "email"
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["full_name"], name="user_by_name"),
+            GinIndex(*(OpClass(SearchKey(name), "gin_trgm_ops") for name in USER_SEARCH_FIELDS), name="user_search"),
+        ]
 
     @property
     def is_approved(self) -> bool:

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import transaction
 
 from geeran.accounts.models import Role, User, UserStatus
@@ -23,3 +25,13 @@ def update_profile(*, user: User, changes: dict[str, str]) -> None:
     for field_name, value in changes.items():
         setattr(user, field_name, value)
     user.save(update_fields=changes.keys())
+
+
+def lock_user_for_deactivation(user_id: UUID) -> User:
+    """Return the locked user, unless the compound would have no approved staff account without them."""
+    users = User.objects.select_for_update(no_key=True)
+    # Every staff row is locked, in one order, so that two staff cannot deactivate each other at once.
+    staff_ids = [staff.id for staff in users.filter(role=Role.STAFF, status=UserStatus.APPROVED).order_by("id")]
+    if staff_ids == [user_id]:
+        raise RefusalError(AccountReason.LAST_STAFF)
+    return users.get(id=user_id)

@@ -1,10 +1,12 @@
 from datetime import datetime
 
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.utils import timezone
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
+from geeran.common.search import SearchKey
 from geeran.units.models import Unit
 
 
@@ -47,7 +49,10 @@ class GatePass(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
-        indexes = [models.Index(fields=["unit", "kind", "-created_at"], name="pass_by_unit")]
+        indexes = [
+            models.Index(fields=["unit", "kind", "-created_at"], name="pass_by_unit"),
+            models.Index(fields=["kind"], condition=models.Q(is_inside=True), name="pass_inside"),
+        ]
         constraints = [
             models.UniqueConstraint(
                 fields=["issuer", "unit"],
@@ -63,6 +68,10 @@ class GatePass(models.Model):
     def current_status(self) -> str:
         is_expired = self.status == PassStatus.ACTIVE and self.has_ended(timezone.now())
         return PassStatus.EXPIRED if is_expired else self.status
+
+    @property
+    def is_overstaying(self) -> bool:
+        return self.is_inside and self.has_ended(timezone.now())
 
 
 class TemporaryPassId(models.Model):
@@ -90,6 +99,7 @@ class Direction(models.TextChoices):
 class ScanMethod(models.TextChoices):
     QR = "qr"
     TYPED = "typed"
+    MANUAL = "manual"
 
 
 class ScanResult(models.TextChoices):
@@ -117,12 +127,15 @@ class GateEvent(Record):
     holder_kind = models.TextField(choices=PassKind, null=True)
     holder_name = models.TextField(null=True)
     party_size = models.PositiveSmallIntegerField(null=True)
+    # Why the guard admitted someone who had no pass.
+    manual_reason = models.TextField(null=True)
 
     class Meta:
         indexes = [
             models.Index(fields=["-created_at"], name="gate_event_by_time"),
             models.Index(fields=["guard", "-created_at"], name="gate_event_by_guard"),
             models.Index(fields=["unit", "-created_at"], name="gate_event_by_unit"),
+            GinIndex(OpClass(SearchKey("holder_name"), "gin_trgm_ops"), name="gate_event_search"),
         ]
 
     @property

@@ -15,3 +15,5 @@ class GateReason(Reason):
     WINDOW_STARTS_TOO_LATE = 422, "validFrom must be at most 30 days ahead."
     LEASE_REVERSED = 422, "leaseEnd must not be before leaseStart."
     LEASE_ENDED = 422, "leaseEnd must be today or later."
+    DATES_REVERSED = 422, "dateTo must not be before dateFrom."
+    NO_SHARED_PASS = 409, "The gate event has no visitor permit or tenant pass."

@@ -8,6 +8,17 @@ def format_unit_label(building: str, number: str) -> str:
     return f"{building} · {number}"
 
 
+class AddressSortKey(models.Func):
+    """Building and number with each run of digits padded to 10, so that B2 sorts before B12."""
+
+    arg_joiner = " || ' ' || "
+    template = (
+        r"regexp_replace(regexp_replace(%(expressions)s, '[0-9]+', '000000000\&', 'g'), '0*([0-9]{10})', '\1', 'g')"
+        ' COLLATE "C"'
+    )
+    output_field = models.TextField()
+
+
 class Unit(Record):
     building = models.TextField()
     number = models.TextField()
@@ -18,6 +29,7 @@ class Unit(Record):
     contact_phone = models.TextField(default="")
 
     class Meta:
+        indexes = [models.Index(AddressSortKey("building", "number"), name="unit_by_address")]
         constraints = [models.UniqueConstraint(fields=["building", "number"], name="unit_address_unique")]
 
     @property

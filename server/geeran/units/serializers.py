@@ -42,3 +42,8 @@ class CreateRegistrationSerializer(Serializer):
     phone = fields.PhoneField()
     building = fields.UnitLabelField()
     unitNumber = fields.UnitLabelField(source="unit_number")
+
+
+class CreateUnitSerializer(Serializer):
+    building = fields.UnitLabelField()
+    number = fields.UnitLabelField()

@@ -19,6 +19,14 @@ def publish_registration_change(user_id: UUID) -> None:
     publish_change("registrations", "me", "queue-counts", "units", "users", user_ids=[user_id], roles=[Role.STAFF])
 
 
+def create_unit(*, building: str, number: str) -> Unit:
+    unit, is_new = Unit.objects.get_or_create(building=building, number=number)
+    if not is_new:
+        raise RefusalError(UnitReason.UNIT_EXISTS, field="number")
+    publish_change("units", "registrations", roles=[Role.STAFF])
+    return unit
+
+
 @transaction.atomic
 def create_registration(*, user_id: UUID, full_name: str, phone: str, building: str, unit_number: str) -> Registration:
     user = User.objects.select_for_update(no_key=True).get(id=user_id)

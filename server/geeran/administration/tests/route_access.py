@@ -1,11 +1,19 @@
-from tests.access import PUBLIC, SIGNED_IN, STAFF
+from tests.access import APPROVED, PUBLIC, SIGNED_IN, STAFF
 
 ROUTE_ACCESS = {
     "POST /auth/code": PUBLIC,
     "POST /auth/verify": PUBLIC,
     "POST /auth/sign-out": SIGNED_IN,
+    "POST /auth/sign-out-others": APPROVED,
     "GET /me": SIGNED_IN,
     "PATCH /me": SIGNED_IN,
+    "GET /users": STAFF,
     "POST /users": STAFF,
+    "POST /users/{id}/disable": STAFF,
+    "POST /users/{id}/enable": STAFF,
+    "GET /units": STAFF,
+    "POST /units": STAFF,
+    "POST /units/import": STAFF,
+    "GET /units/{id}": STAFF,
     "GET /queue-counts": STAFF,
 }

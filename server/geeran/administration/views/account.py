@@ -13,6 +13,7 @@ from geeran.accounts.sessions import start_session
 from geeran.accounts.sign_in import issue_sign_in_code, verify_sign_in_code
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.administration.serializers.account import AccountSerializer, SignInSerializer, UpdateAccountSerializer
+from geeran.administration.services.users import revoke_other_sessions
 
 
 class SignInViewSet(ApiViewSet[User]):
@@ -37,8 +38,8 @@ class SignInViewSet(ApiViewSet[User]):
 
 class AccountViewSet(ApiViewSet[User]):
     serializer_class = AccountSerializer
-    roles = dict.fromkeys(["retrieve", "partial_update", "sign_out"], ALL_ROLES)
-    unapproved_actions = roles.keys()
+    roles = dict.fromkeys(["retrieve", "partial_update", "sign_out", "sign_out_others"], ALL_ROLES)
+    unapproved_actions = roles.keys() - {"sign_out_others"}
 
     def retrieve(self, request: Request) -> Response:
         return self.build_response(self.user)
@@ -51,4 +52,10 @@ class AccountViewSet(ApiViewSet[User]):
     @extend_schema(request=None, responses={204: None})
     def sign_out(self, request: Request) -> Response:
         self.session.delete()
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(request=None, responses={204: None})
+    def sign_out_others(self, request: Request) -> Response:
+        """Also invalidates the owner pass's QR codes, which the other devices may still hold."""
+        revoke_other_sessions(session=self.session)
         return Response(status=status.HTTP_204_NO_CONTENT)

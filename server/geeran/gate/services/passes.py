@@ -8,13 +8,14 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from geeran.accounts.models import User
+from geeran.accounts.models import Role, User
 from geeran.common.compound_time import get_compound_today, get_day_start
 from geeran.common.errors import RefusalError
 from geeran.gate.models import GatePass, PassKind, PassStatus, Relation, TemporaryPassId
 from geeran.gate.payloads import PASS_ID_LENGTH, build_payload
 from geeran.gate.reasons import GateReason
-from geeran.units.selectors import lock_owned_unit
+from geeran.notifications.services import publish_change
+from geeran.units.selectors import list_owner_ids, lock_owned_unit
 
 OWNER_CODE_LIFETIME = timedelta(seconds=90)
 MAX_PERMIT_DURATION = timedelta(hours=72)
@@ -38,6 +39,18 @@ def generate_pass_id() -> str:
 
 def generate_pass_secret() -> str:
     return secrets.token_urlsafe(32)
+
+
+def publish_pass_change(unit_id: UUID) -> None:
+    publish_change("passes", "tenants", "units", "gate-events", user_ids=list_owner_ids(unit_id), roles=[Role.STAFF])
+
+
+def invalidate_owner_codes(*, owner: User) -> None:
+    """Make every QR code and temporary ID that was issued to `owner` invalid."""
+    for gate_pass in owner.issued_passes.filter(kind=PassKind.OWNER, status=PassStatus.ACTIVE):
+        gate_pass.secret = generate_pass_secret()
+        gate_pass.save(update_fields=["secret"])
+        gate_pass.temporary_ids.all().delete()
 
 
 @transaction.atomic
@@ -84,6 +97,7 @@ def create_permit(
     # The payload carries whole seconds.
     valid_from, valid_to = valid_from.replace(microsecond=0), valid_to.replace(microsecond=0)
     check_permit_window(valid_from=valid_from, valid_to=valid_to)
+    publish_pass_change(unit_id)
     return GatePass.objects.create(
         id=generate_pass_id(),
         secret=generate_pass_secret(),
@@ -102,3 +116,4 @@ def create_permit(
 def revoke_pass(*, gate_pass: GatePass) -> None:
     gate_pass.status = PassStatus.REVOKED
     gate_pass.save(update_fields=["status"])
+    publish_pass_change(gate_pass.unit_id)

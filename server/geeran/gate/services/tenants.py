@@ -9,7 +9,7 @@ from geeran.common.compound_time import get_compound_today, get_day_start
 from geeran.common.errors import RefusalError
 from geeran.gate.models import GatePass, PassKind, Tenant
 from geeran.gate.reasons import GateReason
-from geeran.gate.services.passes import generate_pass_id, generate_pass_secret, revoke_pass
+from geeran.gate.services.passes import generate_pass_id, generate_pass_secret, publish_pass_change, revoke_pass
 from geeran.units.selectors import lock_owned_unit
 
 
@@ -36,6 +36,7 @@ def create_tenant(*, owner: User, unit_id: UUID, name: str, phone: str, lease_st
         valid_from=valid_from,
         valid_to=valid_to,
     )
+    publish_pass_change(unit_id)
     return Tenant.objects.create(
         unit=unit, name=name, phone=phone, lease_start=lease_start, lease_end=lease_end, gate_pass=gate_pass
     )
@@ -59,6 +60,7 @@ def update_tenant(*, tenant_id: UUID, changes: dict[str, str | date]) -> Tenant:
         gate_pass.secret = generate_pass_secret()
     tenant.save()
     gate_pass.save()
+    publish_pass_change(tenant.unit_id)
     return tenant
 
 

@@ -1,4 +1,4 @@
-from tests.access import GUARD, OWNER
+from tests.access import GUARD, OWNER, STAFF
 
 ROUTE_ACCESS = {
     "GET /passes": OWNER,
@@ -14,5 +14,10 @@ ROUTE_ACCESS = {
     "DELETE /tenants/{id}": OWNER,
     "POST /scans": GUARD,
     "POST /scans/{id}/record": GUARD,
-    "GET /gate-events": GUARD,
+    "GET /gate-events": GUARD | STAFF,
+    "POST /gate-events": GUARD,
+    "GET /gate-events/export": STAFF,
+    "GET /gate-events/inside": STAFF,
+    "POST /gate-events/{id}/revoke-pass": STAFF,
+    "POST /gate-events/{id}/end-visit": STAFF,
 }

@@ -1,22 +1,86 @@
 from django.db.models import QuerySet
+from django.http import StreamingHttpResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from geeran.accounts.permissions import GUARDS
+from geeran.accounts.models import Language, Role
+from geeran.accounts.permissions import GUARDS, STAFF
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.common.compound_time import get_compound_today, get_day_start
+from geeran.common.serializers import Serializer
+from geeran.gate.export import stream_gate_log
 from geeran.gate.models import GateEvent
+from geeran.gate.selectors import filter_gate_events, filter_visitors_inside
+from geeran.gate.serializers.gate_events import (
+    CreateManualEntrySerializer,
+    GateLogEntrySerializer,
+    GateLogQuerySerializer,
+)
 from geeran.gate.serializers.scans import GateEventSerializer
+from geeran.gate.services.gate_events import create_manual_entry, end_visit, revoke_event_pass
 
 
+@extend_schema(responses=GateLogEntrySerializer)
 class GateEventViewSet(ApiViewSet[GateEvent]):
     queryset = GateEvent.objects.none()
-    serializer_class = GateEventSerializer
-    roles = {"list": GUARDS}
+    roles = {
+        "list": GUARDS | STAFF,
+        "create": GUARDS,
+        **dict.fromkeys(["export", "inside", "revoke_pass", "end_visit"], STAFF),
+    }
 
     def get_queryset(self) -> QuerySet[GateEvent]:
+        if self.user.role == Role.STAFF:
+            return GateEvent.objects.select_related("unit", "guard", "gate_pass")
         return GateEvent.objects.select_related("unit").filter(created_at__gte=get_day_start(get_compound_today()))
 
+    def get_serializer_class(self) -> type[Serializer]:
+        return GateLogEntrySerializer if self.user.role == Role.STAFF else GateEventSerializer
+
+    def list_filtered_events(self) -> QuerySet[GateEvent]:
+        return filter_gate_events(self.get_queryset(), **self.validate_query(GateLogQuerySerializer))
+
+    @extend_schema(parameters=[GateLogQuerySerializer])
     def list(self, request: Request) -> Response:
-        """Today's scans at every gate, newest first."""
-        return self.build_page_response(self.get_queryset().order_by("-created_at"))
+        """Events of every gate, newest first. A guard sees only today's. `search` matches the holder's name."""
+        return self.build_page_response(self.list_filtered_events())
+
+    @extend_schema(request=CreateManualEntrySerializer, responses={201: GateEventSerializer})
+    def create(self, request: Request) -> Response:
+        """Records the entry of someone who has no pass, and notifies the unit's owners."""
+        body = self.validate_body(CreateManualEntrySerializer)
+        return self.build_created_response(lambda: create_manual_entry(guard=self.user, **body))
+
+    @extend_schema(parameters=[GateLogQuerySerializer], responses={(200, "text/csv"): OpenApiTypes.STR})
+    @action(detail=False)
+    def export(self, request: Request) -> StreamingHttpResponse:
+        """The filtered log as CSV, in the caller's language."""
+        return StreamingHttpResponse(
+            stream_gate_log(self.list_filtered_events(), language=Language(self.user.language)),
+            content_type="text/csv; charset=utf-8",
+            headers={"Content-Disposition": 'attachment; filename="gate-log.csv"', "Cache-Control": "no-store"},
+        )
+
+    @extend_schema(responses=GateLogEntrySerializer(many=True))
+    @action(detail=False)
+    def inside(self, request: Request) -> Response:
+        """The entry of each visitor with a permit who has not left, overstays first."""
+        return self.build_page_response(filter_visitors_inside(self.get_queryset()))
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="revoke-pass")
+    def revoke_pass(self, request: Request, pk: str) -> Response:
+        event = self.get_object()
+        revoke_event_pass(event=event)
+        return self.build_response(event)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="end-visit")
+    def end_visit(self, request: Request, pk: str) -> Response:
+        """Marks the holder as having left, when no guard recorded the exit."""
+        event = self.get_object()
+        end_visit(event=event)
+        return self.build_response(event)

@@ -1,0 +1,41 @@
+from datetime import date, timedelta
+from uuid import UUID
+
+from django.db.models import F, OuterRef, QuerySet, Subquery
+
+from geeran.common.compound_time import get_day_start
+from geeran.common.search import filter_by_search
+from geeran.gate.models import Direction, GateEvent, GatePass, PassKind, ScanResult
+
+
+def filter_gate_events(
+    events: QuerySet[GateEvent],
+    *,
+    search: str,
+    date_from: date | None = None,
+    date_to: date | None = None,
+    unit_id: UUID | None = None,
+    guard_id: UUID | None = None,
+    result: ScanResult | None = None,
+) -> QuerySet[GateEvent]:
+    """Return the matching events, newest first. Both dates are compound days, and both are included."""
+    events = filter_by_search(events, search, "holder_name")
+    if date_from:
+        events = events.filter(created_at__gte=get_day_start(date_from))
+    if date_to:
+        events = events.filter(created_at__lt=get_day_start(date_to + timedelta(days=1)))
+    if unit_id:
+        events = events.filter(unit_id=unit_id)
+    if guard_id:
+        events = events.filter(guard_id=guard_id)
+    if result:
+        events = events.filter(reason__isnull=result == ScanResult.OK)
+    return events.order_by("-created_at")
+
+
+def filter_visitors_inside(events: QuerySet[GateEvent]) -> QuerySet[GateEvent]:
+    """Return the latest entry of each visitor who has not left. The earliest permit end comes first."""
+    entries = GateEvent.objects.filter(gate_pass=OuterRef("id"), direction=Direction.IN).order_by("-created_at")
+    permits = GatePass.objects.filter(kind=PassKind.VISITOR, is_inside=True)
+    entry_ids = permits.annotate(entry_id=Subquery(entries.values("id")[:1])).values("entry_id")
+    return events.filter(id__in=entry_ids).annotate(valid_to=F("gate_pass__valid_to")).order_by("valid_to", "id")

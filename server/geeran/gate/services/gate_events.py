@@ -1,0 +1,61 @@
+"""Manual entries, and what staff can do to a pass. Staff name a pass by a gate event, never by its secret ID."""
+
+from django.db import transaction
+
+from geeran.accounts.models import Role, User
+from geeran.common.errors import RefusalError
+from geeran.gate.models import Direction, GateEvent, GatePass, PassKind, ScanMethod
+from geeran.gate.reasons import GateReason
+from geeran.gate.services.passes import publish_pass_change, revoke_pass
+from geeran.notifications.models import NotificationKind
+from geeran.notifications.services import notify_users, publish_change
+from geeran.units.models import Unit
+from geeran.units.reasons import UnitReason
+from geeran.units.selectors import list_owner_ids
+
+
+@transaction.atomic
+def create_manual_entry(
+    *, guard: User, holder_name: str, building: str, unit_number: str, manual_reason: str
+) -> GateEvent:
+    unit = Unit.objects.filter(building=building, number=unit_number).first()
+    if unit is None:
+        raise RefusalError(UnitReason.UNKNOWN_UNIT, field="unitNumber")
+    event = GateEvent.objects.create(
+        guard=guard,
+        method=ScanMethod.MANUAL,
+        direction=Direction.IN,
+        unit=unit,
+        holder_kind=PassKind.VISITOR,
+        holder_name=holder_name,
+        party_size=1,
+        manual_reason=manual_reason,
+    )
+    owner_ids = list_owner_ids(unit.id)
+    notify_users(
+        user_ids=owner_ids,
+        kind=NotificationKind.MANUAL_ENTRY,
+        record_id=event.id,
+        parameters={"name": holder_name, "unit": unit.label},
+    )
+    publish_change("gate-events", user_ids=owner_ids, roles=[Role.STAFF])
+    return event
+
+
+def get_shared_pass(event: GateEvent) -> GatePass:
+    # A revoked owner pass would be replaced at its next refresh; disabling the account is what stops an owner.
+    if event.gate_pass is None or event.gate_pass.kind == PassKind.OWNER:
+        raise RefusalError(GateReason.NO_SHARED_PASS)
+    return event.gate_pass
+
+
+def revoke_event_pass(*, event: GateEvent) -> None:
+    revoke_pass(gate_pass=get_shared_pass(event))
+
+
+def end_visit(*, event: GateEvent) -> None:
+    """Take a visitor who left unrecorded off the list of those inside. The log gains no exit, as no guard saw one."""
+    gate_pass = get_shared_pass(event)
+    gate_pass.is_inside = False
+    gate_pass.save(update_fields=["is_inside"])
+    publish_pass_change(gate_pass.unit_id)

@@ -1,0 +1,202 @@
+import codecs
+import csv
+import io
+from datetime import datetime, timedelta
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from geeran.accounts.tests.factories import GuardFactory
+from geeran.gate.export import LABELS, encode_rows, escape_formula
+from geeran.gate.models import DenialReason, Direction, GateEvent, PassKind, ScanMethod
+from geeran.gate.tests.support import create_permit, format_instant, get_owner_code, pass_gate, scan_pass
+from geeran.notifications.models import Notification
+from geeran.units.tests.factories import UnitFactory, create_owner
+from tests.support import count_statements, get_refusal, get_results
+
+
+def create_event(guard, holder_name, **fields):
+    return GateEvent.objects.create(guard=guard, method="qr", holder_name=holder_name, **fields)
+
+
+def list_names(client, path="/gate-events", **query):
+    return [event["holderName"] for event in get_results(client.get(path, query))]
+
+
+def export_log(client, **query):
+    return client.get("/gate-events/export", query).getvalue()
+
+
+def read_rows(content):
+    return list(csv.DictReader(io.StringIO(content.decode("utf-8-sig"))))
+
+
+def send_manual_entry(client, unit, **overrides):
+    body = {"holderName": "Courier", "building": unit.building, "unitNumber": unit.number, "manualReason": "Parcel"}
+    return client.post("/gate-events", body | overrides)
+
+
+def test_dates_are_compound_days_and_include_both_ends(staff_client, guard):
+    for instant in ["2027-01-04T21:59Z", "2027-01-04T22:00Z", "2027-01-05T21:59Z", "2027-01-05T22:00Z"]:
+        create_event(guard, instant, created_at=datetime.fromisoformat(instant))
+
+    names = list_names(staff_client, dateFrom="2027-01-05", dateTo="2027-01-05")
+
+    assert names == ["2027-01-05T21:59Z", "2027-01-04T22:00Z"]
+
+
+def test_reversed_dates_are_refused(staff_client):
+    response = staff_client.get("/gate-events", {"dateFrom": "2027-01-05", "dateTo": "2027-01-04"})
+
+    assert get_refusal(response) == (422, "dates_reversed")
+
+
+@pytest.mark.parametrize("parameter", ["search", "unitId", "guardId", "result"])
+def test_each_filter_narrows_the_log(staff_client, guard, parameter):
+    create_event(guard, "Karim Fathy")
+    event = create_event(GuardFactory(), "أحمد", unit=UnitFactory(), reason="expired")
+    query = {"search": "احمد", "unitId": event.unit_id, "guardId": event.guard_id, "result": "denied"}
+
+    assert list_names(staff_client, **{parameter: query[parameter]}) == ["أحمد"]
+
+
+def test_guard_cannot_ask_for_earlier_days(guard_client, guard):
+    create_event(guard, "Karim Fathy", created_at=datetime.fromisoformat("2020-01-05T12:00Z"))
+
+    assert list_names(guard_client, dateFrom="2020-01-01") == []
+
+
+def test_guard_does_not_see_the_state_of_a_pass(guard_client, permit):
+    pass_gate(guard_client, permit)
+
+    assert "gatePass" not in get_results(guard_client.get("/gate-events"))[0]
+
+
+@pytest.mark.parametrize("path", ["/gate-events", "/gate-events/inside", "/gate-events/export"])
+def test_staff_never_receive_a_pass_id(staff_client, guard_client, permit, path):
+    pass_gate(guard_client, permit)
+
+    content = staff_client.get(path).getvalue().decode()
+
+    assert permit["holderName"] in content
+    assert permit["id"] not in content
+
+
+@pytest.mark.parametrize("path", ["/gate-events", "/gate-events/inside"])
+def test_list_takes_two_statements(staff_client, guard_client, owner_client, unit, path):
+    for _ in range(3):
+        pass_gate(guard_client, create_permit(owner_client, unit))
+
+    assert count_statements(lambda: staff_client.get(path)) == 2
+
+
+def test_export_is_utf8_with_a_byte_order_mark_and_compound_time(staff_client, guard):
+    create_event(guard, "أحمد مصطفى", created_at=datetime.fromisoformat("2027-04-30T07:00Z"))
+
+    content = export_log(staff_client)
+
+    assert content.startswith(codecs.BOM_UTF8)
+    assert [(row["Time"], row["Name"]) for row in read_rows(content)] == [("2027-04-30 10:00:00", "أحمد مصطفى")]
+
+
+def test_export_applies_the_filters(staff_client, guard):
+    create_event(guard, "Karim Fathy")
+    create_event(guard, "Salma Nour", reason="expired")
+
+    assert [row["Name"] for row in read_rows(export_log(staff_client, result="ok"))] == ["Karim Fathy"]
+
+
+def test_export_is_in_the_language_of_the_caller(staff_client, guard):
+    create_event(guard, "Karim Fathy", direction="in")
+    staff_client.patch("/me", {"language": "ar"})
+
+    assert read_rows(export_log(staff_client))[0]["الاتجاه"] == "دخول"
+
+
+def test_export_has_a_label_for_every_value():
+    assert {*PassKind.values, *Direction.values, *DenialReason.values, *ScanMethod.values} <= LABELS.keys()
+
+
+def test_export_escapes_every_column_that_users_type(staff_client):
+    create_event(GuardFactory(full_name="@a"), "=1+1", unit=UnitFactory(building="+B", number="1"), manual_reason="-2")
+
+    [row] = read_rows(export_log(staff_client))
+
+    assert [row[name] for name in ["Name", "Unit", "Note", "Guard"]] == ["'=1+1", "'+B · 1", "'-2", "'@a"]
+
+
+@given(st.text('=+-@;," \tA1'), st.sampled_from(",;"))
+def test_no_cell_starts_a_formula_under_either_delimiter(text, delimiter):
+    line = encode_rows([["Time", escape_formula(text)]]).decode()
+
+    [cells] = csv.reader(io.StringIO(line), delimiter=delimiter)
+
+    assert not any(cell.lstrip().startswith(tuple("=+-@")) for cell in cells)
+
+
+def test_visitors_inside_start_with_overstays(staff_client, guard_client, owner_client, unit, time_machine):
+    for name, hours in [("Long visit", 5), ("Short visit", 1)]:
+        pass_gate(guard_client, create_permit(owner_client, unit, holderName=name, validTo=format_instant(hours=hours)))
+    time_machine.move_to(timedelta(hours=2))
+
+    visitors = get_results(staff_client.get("/gate-events/inside"))
+
+    assert [(visitor["holderName"], visitor["gatePass"]["isOverstaying"]) for visitor in visitors] == [
+        ("Short visit", True),
+        ("Long visit", False),
+    ]
+
+
+@pytest.mark.parametrize(("directions", "expected_count"), [(["in", "out"], 0), (["in", "out", "in"], 1)])
+def test_visitor_is_inside_once_until_the_exit(
+    staff_client, guard_client, owner_client, unit, directions, expected_count
+):
+    permit = create_permit(owner_client, unit, multiEntry=True)
+    for direction in directions:
+        pass_gate(guard_client, permit, direction)
+
+    assert len(list_names(staff_client, "/gate-events/inside")) == expected_count
+
+
+def test_staff_end_a_visit_whose_exit_was_not_recorded(staff_client, guard_client, permit):
+    entry = pass_gate(guard_client, permit).json()
+
+    staff_client.post(f"/gate-events/{entry['id']}/end-visit")
+
+    assert list_names(staff_client, "/gate-events/inside") == []
+
+
+def test_staff_revoke_the_pass_of_an_event(staff_client, guard_client, permit):
+    staff_client.post(f"/gate-events/{scan_pass(guard_client, permit)['id']}/revoke-pass")
+
+    assert scan_pass(guard_client, permit)["reason"] == "revoked"
+
+
+def test_owner_pass_is_not_revoked_from_the_log(staff_client, guard_client, owner_client, unit):
+    scan = scan_pass(guard_client, get_owner_code(owner_client, unit))
+
+    assert get_refusal(staff_client.post(f"/gate-events/{scan['id']}/revoke-pass")) == (409, "no_shared_pass")
+
+
+def test_manual_entry_is_marked_in_the_log(staff_client, guard_client, unit):
+    send_manual_entry(guard_client, unit)
+
+    [event] = get_results(staff_client.get("/gate-events"))
+
+    assert (event["method"], event["direction"], event["manualReason"]) == ("manual", "in", "Parcel")
+
+
+def test_manual_entry_notifies_every_owner_of_the_unit(guard_client, owner, unit):
+    co_owner = create_owner(unit)
+
+    send_manual_entry(guard_client, unit)
+
+    assert set(Notification.objects.filter(kind="manual_entry").values_list("user", flat=True)) == {
+        owner.id,
+        co_owner.id,
+    }
+
+
+def test_manual_entry_needs_a_unit_on_record(guard_client, unit):
+    assert get_refusal(send_manual_entry(guard_client, unit, building="Z9")) == (422, "unknown_unit")
