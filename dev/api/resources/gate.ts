@@ -82,6 +82,17 @@ export function buildScan(overrides: Partial<Scan> = {}): Scan {
   };
 }
 
+/** The entry of a visitor who is inside, as staff see it. */
+export function buildGateEvent(overrides: Partial<GateEvent> = {}): GateEvent {
+  return {
+    ...buildScan({ direction: 'in' }),
+    guardName: 'Sayed Mahmoud',
+    manualReason: null,
+    gatePass: { status: 'used', validTo: SAMPLE_WINDOW.validTo, isInside: true, isOverstaying: false },
+    ...overrides,
+  };
+}
+
 export function createGateResource() {
   const permits: GatePass[] = [];
   const tenants: Tenant[] = [];
@@ -89,6 +100,12 @@ export function createGateResource() {
   const movements: Schemas['Movement'][] = [];
   /** Overrides the valid result that a scan gets by default. */
   const nextScan: Partial<Scan> = {};
+
+  function updatePassState(eventId: string, changes: Partial<Schemas['PassState']>): GateEvent {
+    const event = findRecord(events, eventId);
+    Object.assign(event.gatePass!, changes);
+    return event;
+  }
 
   const routes = {
     'GET /passes/owner': () => ({ payload: 'owner-payload', temporaryId: createId(), expiresInSeconds: 90 }),
@@ -109,6 +126,11 @@ export function createGateResource() {
     },
     'POST /scans/{id}/record': ({ params, body }) => updateRecord(events, params.id, body),
     'GET /gate-events': () => createPage(events),
+    'POST /gate-events': ({ body }) => addRecord(events, buildGateEvent({ ...body, method: 'manual', gatePass: null })),
+    'GET /gate-events/export': () => undefined,
+    'GET /gate-events/inside': () => createPage(events.filter(({ gatePass }) => gatePass?.isInside)),
+    'POST /gate-events/{id}/revoke-pass': ({ params }) => updatePassState(params.id, { status: 'revoked' }),
+    'POST /gate-events/{id}/end-visit': ({ params }) => updatePassState(params.id, { isInside: false }),
   } satisfies Partial<FakeRoutes>;
 
   return { records: { permits, tenants, events, movements, nextScan }, routes };

@@ -10,6 +10,8 @@ export const verifySignInCode = (body: Schemas['VerifyCodeRequest']) => sendRequ
 
 export const revokeSession = () => sendRequest('POST /auth/sign-out');
 
+export const revokeOtherSessions = () => sendRequest('POST /auth/sign-out-others');
+
 export const fetchAccount = () => sendRequest('GET /me');
 
 export const updateAccount = (body: Schemas['PatchedUpdateAccountRequest']) => sendRequest('PATCH /me', { body });

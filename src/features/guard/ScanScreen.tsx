@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +21,7 @@ export function ScanScreen() {
 
   return (
     <ListScreen title={t('guard.scanTitle')} hasBackButton={false}>
-      <Column isFlexible style={styles.content}>
+      <Column gap="sm" isFlexible style={styles.content}>
         <Viewfinder isChecking={isChecking} onCode={(payload) => !isTyping && checkCameraCode(payload)} />
         <Button
           variant="secondary"
@@ -28,6 +29,12 @@ export function ScanScreen() {
           label={t('guard.typeId')}
           isBusy={isChecking}
           onPress={() => setIsTyping(true)}
+        />
+        <Button
+          variant="text"
+          isCompact
+          label={t('guard.manual.open')}
+          onPress={() => router.push('/guard/manual-entry')}
         />
       </Column>
       {isTyping && <TypedIdSheet onCheck={(passId) => checkPass({ passId })} onClose={() => setIsTyping(false)} />}
@@ -46,4 +53,4 @@ export function ScanScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg } });
+const styles = StyleSheet.create({ content: { padding: spacing.lg, paddingBottom: spacing.sm } });

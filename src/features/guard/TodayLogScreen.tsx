@@ -3,7 +3,7 @@ import { ListScreen } from '@/components/Screen/ListScreen';
 import { useTodayLogQuery } from '@/hooks/queries/gateEvents';
 import { useCompoundNow } from '@/hooks/useClock';
 import { t } from '@/i18n';
-import { DATE_FORMAT } from '@/utils/compoundTime';
+import { DATE_FORMAT, formatClock } from '@/utils/compoundTime';
 
 import { GateEventRow } from './GateEventRow';
 
@@ -16,7 +16,7 @@ export function TodayLogScreen() {
         hasOverlap
         query={query}
         empty={{ icon: 'list', title: t('guard.log.emptyTitle'), message: t('guard.log.emptyMessage') }}
-        renderRow={(event) => <GateEventRow event={event} />}
+        renderRow={(event) => <GateEventRow event={event} time={formatClock(event.at)} />}
       />
     </ListScreen>
   );

@@ -14,6 +14,7 @@ import { sizes } from '@/theme';
 import { formatPhone, isolateLtr, joinDetails } from '@/utils/text';
 
 import { SettingsRows } from './SettingsRows';
+import { SignOutOthersRow } from './SignOutOthersRow';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
@@ -60,6 +61,7 @@ export function ProfileScreen() {
             onPress={() => router.push('/notification-settings')}
           />
         )}
+        {status === 'approved' && <SignOutOthersRow />}
         <SignOutRow />
       </RowGroup>
     </Screen>

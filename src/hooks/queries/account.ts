@@ -1,6 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchAccount, revokeSession, sendSignInCode, updateAccount, verifySignInCode } from '@/api/services/account';
+import {
+  fetchAccount,
+  revokeOtherSessions,
+  revokeSession,
+  sendSignInCode,
+  updateAccount,
+  verifySignInCode,
+} from '@/api/services/account';
 
 import { useRuntime } from '../useRuntime';
 
@@ -29,6 +36,15 @@ export function useSignInMutation() {
 export function useSignOutMutation() {
   const { endSession } = useRuntime();
   return useMutation({ mutationFn: revokeSession, onSettled: endSession, meta: { hasOwnErrorUi: true } });
+}
+
+/** The server also invalidates the owner's QR code, so the saved one is dropped. */
+export function useSignOutOthersMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: revokeOtherSessions,
+    onSuccess: () => void queryClient.resetQueries({ queryKey: ['owner-code'] }),
+  });
 }
 
 export function useUpdateAccountMutation({ isSilent = false } = {}) {

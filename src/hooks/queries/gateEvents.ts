@@ -1,7 +1,38 @@
-import { fetchGateEvents } from '@/api/services/gateEvents';
+import { useMutation } from '@tanstack/react-query';
 
-import { useListQuery } from './shared';
+import {
+  buildExportRequest,
+  createManualEntry,
+  endVisit,
+  fetchGateEvents,
+  fetchVisitorsInside,
+  type GateLogFilter,
+  revokeEventPass,
+} from '@/api/services/gateEvents';
+
+import { useServices } from '../useRuntime';
+
+import { useListQuery, useWriteMutation } from './shared';
 
 /** `day` only keys the cache, so that yesterday's log is never shown as today's. */
 export const useTodayLogQuery = (day: string) =>
   useListQuery('gate-events', { day }, ({ cursor }) => fetchGateEvents({ cursor }));
+
+export const useGateLogQuery = (filter: GateLogFilter) => useListQuery('gate-events', filter, fetchGateEvents);
+
+export const useVisitorsInsideQuery = () =>
+  useListQuery('gate-events', { isInside: true }, ({ cursor }) => fetchVisitorsInside(cursor));
+
+export const useCreateManualEntryMutation = () => useWriteMutation(['gate-events'], createManualEntry);
+
+export const useRevokeEventPassMutation = () => useWriteMutation(['gate-events'], revokeEventPass);
+
+export const useEndVisitMutation = () => useWriteMutation(['gate-events'], endVisit);
+
+export function useExportGateLogMutation() {
+  const { documents } = useServices();
+  return useMutation({
+    mutationFn: (filter: GateLogFilter) => documents.shareCsvDownload(buildExportRequest(filter)),
+    meta: { hasOwnErrorUi: true },
+  });
+}

@@ -47,6 +47,13 @@ export const account = defineMessages(
       signOut: 'Sign out',
       signOutTitle: 'Sign out of this phone?',
       signOutMessage: 'Saved passes, lists and drafts are removed from this phone.',
+      signOutOthers: 'Sign out other devices',
+      signOutOthersHint: 'If a phone was lost or sold',
+      signOutOthersTitle: 'Sign out everywhere else?',
+      signOutOthersMessage: 'Every other phone is signed out. You stay signed in here.',
+      signOutOthersOwnerMessage:
+        'Every other phone is signed out, and the copy of My pass on it stops working. Your visitors’ and tenants’ passes stay valid.',
+      signedOutOthers: 'Other devices are signed out',
     },
     units: {
       title: 'My units',
@@ -129,6 +136,13 @@ export const account = defineMessages(
       signOut: 'تسجيل الخروج',
       signOutTitle: 'تسجيل الخروج من هذا الهاتف؟',
       signOutMessage: 'ستُحذف التصاريح والقوائم والمسودات المحفوظة على هذا الهاتف.',
+      signOutOthers: 'الخروج من الأجهزة الأخرى',
+      signOutOthersHint: 'إذا فقدت هاتفًا أو بعته',
+      signOutOthersTitle: 'الخروج من كل الأجهزة الأخرى؟',
+      signOutOthersMessage: 'يُسجَّل خروجك من كل هاتف آخر، ويبقى حسابك مفتوحًا هنا.',
+      signOutOthersOwnerMessage:
+        'يُسجَّل خروجك من كل هاتف آخر، ويتوقف «تصريحي» المحفوظ عليه. تظل تصاريح زوارك ومستأجريك سارية.',
+      signedOutOthers: 'تم الخروج من الأجهزة الأخرى',
     },
     units: {
       title: 'وحداتي',

@@ -1,0 +1,1 @@
+export { GateLogScreen as default } from '@/features/gateLog/GateLogScreen';

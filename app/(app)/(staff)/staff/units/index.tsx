@@ -1,0 +1,1 @@
+export { UnitListScreen as default } from '@/features/units/UnitListScreen';

@@ -1,0 +1,1 @@
+export { VisitorsInsideScreen as default } from '@/features/gateLog/VisitorsInsideScreen';

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import type { GateEvent } from '@/api/services/gateEvents';
+import { CardRow } from '@/components/ListRow/ListRow';
+import { QueryList } from '@/components/QueryList/QueryList';
+import { ListScreen } from '@/components/Screen/ListScreen';
+import { StatusChip } from '@/components/StatusChip/StatusChip';
+import { formatHolderName } from '@/features/guard';
+import { useVisitorsInsideQuery } from '@/hooks/queries/gateEvents';
+import { useCompoundNow } from '@/hooks/useClock';
+import { t } from '@/i18n';
+import { formatAge } from '@/utils/compoundTime';
+import { isolateLtr, joinDetails } from '@/utils/text';
+
+import { GateEventSheet } from './GateEventSheet';
+
+function VisitorRow({ entry, onPress }: { entry: GateEvent; onPress(): void }) {
+  const now = useCompoundNow();
+  const overstayStart = entry.gatePass?.isOverstaying && entry.gatePass.validTo;
+  const tone = overstayStart ? 'danger' : 'success';
+  const party = joinDetails(
+    entry.unitLabel && isolateLtr(entry.unitLabel),
+    t('common.people', { count: entry.partySize ?? 1 }),
+  );
+  const timing = overstayStart
+    ? t('guard.inside.ended', { age: formatAge(overstayStart, now) })
+    : t('guard.inside.entered', { age: formatAge(entry.at, now) });
+
+  return (
+    <CardRow
+      icon={overstayStart ? 'alarm' : 'walk'}
+      tone={tone}
+      title={formatHolderName(entry)}
+      subtitle={`${party}\n${timing}`}
+      trailing={<StatusChip tone={tone} label={t(overstayStart ? 'guard.inside.overstay' : 'guard.inside.present')} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function VisitorsInsideScreen() {
+  const query = useVisitorsInsideQuery();
+  const [selectedEntry, setSelectedEntry] = useState<GateEvent>();
+
+  return (
+    <ListScreen title={t('guard.inside.title')}>
+      <QueryList
+        hasOverlap
+        query={query}
+        empty={{
+          icon: 'walk',
+          tone: 'success',
+          title: t('guard.inside.emptyTitle'),
+          message: t('guard.inside.emptyMessage'),
+        }}
+        renderRow={(entry) => <VisitorRow entry={entry} onPress={() => setSelectedEntry(entry)} />}
+      />
+      {selectedEntry && <GateEventSheet event={selectedEntry} onClose={() => setSelectedEntry(undefined)} />}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { formatHolderName, GateEventRow, getOutcome } from './GateEventRow';
