@@ -218,6 +218,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/sign-out-others:
+    post:
+      operationId: auth_sign_out_others_create
+      description: Also invalidates the owner pass's QR codes, which the other devices
+        may still hold.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/verify:
     post:
       operationId: auth_verify_create
@@ -881,7 +899,219 @@ paths:
   /gate-events:
     get:
       operationId: gate_events_list
-      description: Today's scans at every gate, newest first.
+      description: Events of every gate, newest first. A guard sees only today's.
+        `search` matches the holder's name.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: guardId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: result
+        schema:
+          enum:
+          - ok
+          - denied
+          type: string
+          x-spec-enum-id: b475eaff61320763
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - gate-events
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGateLogEntryList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: gate_events_create
+      description: Records the entry of someone who has no pass, and notifies the
+        unit's owners.
+      tags:
+      - gate-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateManualEntryRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateEvent'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /gate-events/{id}/end-visit:
+    post:
+      operationId: gate_events_end_visit_create
+      description: Marks the holder as having left, when no guard recorded the exit.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - gate-events
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateLogEntry'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /gate-events/{id}/revoke-pass:
+    post:
+      operationId: gate_events_revoke_pass_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - gate-events
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateLogEntry'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /gate-events/export:
+    get:
+      operationId: gate_events_export_retrieve
+      description: The filtered log as CSV, in the caller's language.
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: guardId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: result
+        schema:
+          enum:
+          - ok
+          - denied
+          type: string
+          x-spec-enum-id: b475eaff61320763
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - gate-events
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /gate-events/inside:
+    get:
+      operationId: gate_events_inside_list
+      description: The entry of each visitor with a permit who has not left, overstays
+        first.
       parameters:
       - name: cursor
         required: false
@@ -898,7 +1128,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedGateEventList'
+                $ref: '#/components/schemas/PaginatedGateLogEntryList'
           description: ''
         default:
           description: A refusal or a failure.
@@ -1743,7 +1973,186 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /units:
+    get:
+      operationId: units_list
+      description: By address. `search` matches the address, an owner's name or the
+        imported contact's name.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - units
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedManagedUnitList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: units_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - units
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateUnitRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedUnit'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /units/{id}:
+    get:
+      operationId: units_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - units
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedUnit'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /units/import:
+    post:
+      operationId: units_import_create
+      description: Imports all rows of an .xlsx or UTF-8 CSV file, or none. Repeating
+        it changes nothing.
+      tags:
+      - units
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUnitsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users:
+    get:
+      operationId: users_list
+      description: By name. `search` matches the name, phone and e-mail address.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: role
+        schema:
+          enum:
+          - owner
+          - guard
+          - staff
+          type: string
+          x-spec-enum-id: 7fa1eb1e11e1fb76
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - disabled
+          type: string
+          x-spec-enum-id: 1f242477de0621ee
+          minLength: 1
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPersonList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: users_create
       description: A view validates, calls a service and serializes. get_queryset()
@@ -1777,6 +2186,64 @@ paths:
         schema:
           type: string
           maxLength: 100
+  /users/{id}/disable:
+    post:
+      operationId: users_disable_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}/enable:
+    post:
+      operationId: users_enable_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -1895,6 +2362,36 @@ components:
       - publishedAt
       - title
       - type
+    BadRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        column:
+          enum:
+          - building
+          - unitNumber
+          - ownerName
+          - phone
+          type: string
+          x-spec-enum-id: 771cd9c7a1db72d6
+        cause:
+          enum:
+          - missing
+          - too_long
+          - invalid_phone
+          - converted
+          - unreadable
+          - duplicate
+          type: string
+          x-spec-enum-id: f673348cfbebde97
+        value:
+          type: string
+      required:
+      - cause
+      - column
+      - rowNumber
+      - value
     Booking:
       type: object
       properties:
@@ -2126,6 +2623,30 @@ components:
       - name
       - openTime
       - slotMinutes
+    CreateManualEntryRequest:
+      type: object
+      properties:
+        holderName:
+          type: string
+          minLength: 2
+          maxLength: 100
+        building:
+          type: string
+          minLength: 1
+          maxLength: 20
+        unitNumber:
+          type: string
+          minLength: 1
+          maxLength: 20
+        manualReason:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - building
+      - holderName
+      - manualReason
+      - unitNumber
     CreatePermitRequest:
       type: object
       properties:
@@ -2221,6 +2742,20 @@ components:
       - name
       - phone
       - unitId
+    CreateUnitRequest:
+      type: object
+      properties:
+        building:
+          type: string
+          minLength: 1
+          maxLength: 20
+        number:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - building
+      - number
     DaySlots:
       type: object
       properties:
@@ -2366,8 +2901,9 @@ components:
           enum:
           - qr
           - typed
+          - manual
           type: string
-          x-spec-enum-id: 6f602e9d7d96d980
+          x-spec-enum-id: 70a67aee710f76f2
         result:
           enum:
           - ok
@@ -2402,6 +2938,86 @@ components:
           nullable: true
         unitLabel:
           type: string
+          nullable: true
+      required:
+      - at
+      - direction
+      - holderKind
+      - holderName
+      - id
+      - method
+      - partySize
+      - reason
+      - result
+      - unitLabel
+    GateLogEntry:
+      type: object
+      description: A gate event. Only staff receive the optional fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          nullable: true
+        method:
+          enum:
+          - qr
+          - typed
+          - manual
+          type: string
+          x-spec-enum-id: 70a67aee710f76f2
+        result:
+          enum:
+          - ok
+          - denied
+          type: string
+          x-spec-enum-id: b475eaff61320763
+        reason:
+          enum:
+          - invalid_code
+          - revoked
+          - already_used
+          - expired
+          - not_yet_valid
+          - null
+          type: string
+          x-spec-enum-id: 48b6d9a4f8985e94
+          nullable: true
+        holderName:
+          type: string
+          nullable: true
+        holderKind:
+          enum:
+          - owner
+          - visitor
+          - tenant
+          - null
+          type: string
+          x-spec-enum-id: d945c437a4a1e053
+          nullable: true
+        partySize:
+          type: integer
+          nullable: true
+        unitLabel:
+          type: string
+          nullable: true
+        guardName:
+          type: string
+        manualReason:
+          type: string
+          nullable: true
+        gatePass:
+          allOf:
+          - $ref: '#/components/schemas/PassState'
           nullable: true
       required:
       - at
@@ -2495,6 +3111,90 @@ components:
           type: string
       required:
       - status
+    ImportReport:
+      type: object
+      properties:
+        newUnits:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedUnit'
+        updatedUnits:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedUnit'
+        unchangedCount:
+          type: integer
+        badRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/BadRow'
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+      required:
+      - badRows
+      - ignoredColumns
+      - newUnits
+      - unchangedCount
+      - updatedUnits
+    ImportUnitsRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+      required:
+      - file
+    ImportedUnit:
+      type: object
+      properties:
+        label:
+          type: string
+        contactName:
+          type: string
+        contactPhone:
+          type: string
+      required:
+      - contactName
+      - contactPhone
+      - label
+    ManagedUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        building:
+          type: string
+        number:
+          type: string
+        label:
+          type: string
+        contactName:
+          type: string
+        contactPhone:
+          type: string
+        owners:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitOwner'
+        tenants:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitTenant'
+      required:
+      - building
+      - contactName
+      - contactPhone
+      - id
+      - label
+      - number
+      - owners
+      - tenants
     Movement:
       type: object
       description: A recorded entry or exit, as the unit's owners see it.
@@ -2675,7 +3375,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Facility'
-    PaginatedGateEventList:
+    PaginatedGateLogEntryList:
       type: object
       required:
       - next
@@ -2688,7 +3388,7 @@ components:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/GateEvent'
+            $ref: '#/components/schemas/GateLogEntry'
     PaginatedGatePassList:
       type: object
       required:
@@ -2703,6 +3403,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GatePass'
+    PaginatedManagedUnitList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ManagedUnit'
     PaginatedMovementList:
       type: object
       required:
@@ -2731,6 +3445,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+    PaginatedPersonList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Person'
     PaginatedRegistrationList:
       type: object
       required:
@@ -2759,6 +3487,31 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Tenant'
+    PassState:
+      type: object
+      description: The current state of an event's pass, without its ID.
+      properties:
+        status:
+          enum:
+          - active
+          - used
+          - expired
+          - revoked
+          type: string
+          x-spec-enum-id: 0dcd918ed5856b56
+        validTo:
+          type: string
+          format: date-time
+          nullable: true
+        isInside:
+          type: boolean
+        isOverstaying:
+          type: boolean
+      required:
+      - isInside
+      - isOverstaying
+      - status
+      - validTo
     PatchedSaveEmergencyContactRequest:
       type: object
       properties:
@@ -2869,6 +3622,50 @@ components:
         leaseEnd:
           type: string
           format: date
+    Person:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          enum:
+          - owner
+          - guard
+          - staff
+          type: string
+          x-spec-enum-id: 7fa1eb1e11e1fb76
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - disabled
+          type: string
+          x-spec-enum-id: 1f242477de0621ee
+        fullName:
+          type: string
+        phone:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/Unit'
+          readOnly: true
+      required:
+      - createdAt
+      - email
+      - fullName
+      - id
+      - phone
+      - role
+      - status
+      - units
     Photo:
       type: object
       properties:
@@ -2997,8 +3794,9 @@ components:
           enum:
           - qr
           - typed
+          - manual
           type: string
-          x-spec-enum-id: 6f602e9d7d96d980
+          x-spec-enum-id: 70a67aee710f76f2
         result:
           enum:
           - ok
@@ -3184,6 +3982,56 @@ components:
       - id
       - label
       - number
+    UnitOwner:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - disabled
+          type: string
+          x-spec-enum-id: 1f242477de0621ee
+        since:
+          type: string
+          format: date-time
+      required:
+      - fullName
+      - id
+      - phone
+      - since
+      - status
+    UnitTenant:
+      type: object
+      description: Has no pass ID, because a pass ID opens the gate.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        leaseStart:
+          type: string
+          format: date
+        leaseEnd:
+          type: string
+          format: date
+      required:
+      - id
+      - leaseEnd
+      - leaseStart
+      - name
+      - phone
     UploadPhotoRequest:
       type: object
       properties:
@@ -3260,6 +4108,7 @@ components:
           - cancellation_too_late
           - closure_ended
           - closure_reversed
+          - dates_reversed
           - email_taken
           - email_unavailable
           - event_details_missing
@@ -3268,13 +4117,22 @@ components:
           - facility_closed
           - forbidden
           - idempotency_conflict
+          - import_broken_quotes
+          - import_has_bad_rows
+          - import_no_header
+          - import_repeated_column
+          - import_several_sheets
+          - import_too_large
+          - import_unreadable
           - invalid_code
           - invalid_image
           - invalid_input
           - invalid_transition
+          - last_staff
           - lease_ended
           - lease_reversed
           - method_not_allowed
+          - no_shared_pass
           - not_found
           - not_yet_valid
           - pending
@@ -3297,7 +4155,9 @@ components:
           - too_many_pixels
           - too_many_registrations
           - unauthenticated
+          - unit_exists
           - unit_not_owned
+          - unknown_unit
           - weekly_limit_exceeded
           - window_ended
           - window_reversed
