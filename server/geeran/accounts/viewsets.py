@@ -1,4 +1,5 @@
 from collections.abc import Callable, Set
+from functools import cache
 from typing import Any, TypeVar, cast
 
 from django.db.models import Model, QuerySet
@@ -11,6 +12,15 @@ from geeran.common.idempotency import create_once
 from geeran.common.serializers import Serializer
 
 ModelT = TypeVar("ModelT", bound=Model)
+
+
+@cache
+def get_shared_serializer(serializer_class: type[Serializer], *, partial: bool = False) -> Serializer:
+    """Building a serializer copies all of its fields, which costs more than using it.
+
+    One instance serves every request, so a serializer must not read `context`, `instance` or `initial_data`.
+    """
+    return serializer_class(partial=partial)
 
 
 class ApiViewSet(GenericViewSet[ModelT]):
@@ -30,22 +40,24 @@ class ApiViewSet(GenericViewSet[ModelT]):
         return cast(Session, self.request.auth)
 
     def validate_body(self, serializer_class: type[Serializer]) -> dict[str, Any]:
-        serializer = serializer_class(data=self.request.data, partial=self.request.method == "PATCH")
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        serializer = get_shared_serializer(serializer_class, partial=self.request.method == "PATCH")
+        return dict(serializer.run_validation(self.request.data))
 
     def validate_query(self, serializer_class: type[Serializer]) -> dict[str, Any]:
-        serializer = serializer_class(data=self.request.query_params.dict())
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return dict(get_shared_serializer(serializer_class).run_validation(self.request.query_params.dict()))
+
+    def serialize_record(self, record: object) -> dict[str, Any]:
+        return get_shared_serializer(self.get_serializer_class()).to_representation(record)
 
     def build_response(self, record: object) -> Response:
-        return Response(self.get_serializer(record).data)
+        return Response(self.serialize_record(record))
 
     def build_page_response(self, queryset: QuerySet[Any]) -> Response:
-        return self.get_paginated_response(self.get_serializer(self.paginate_queryset(queryset), many=True).data)
+        return self.get_paginated_response(
+            [self.serialize_record(row) for row in self.paginate_queryset(queryset) or ()]
+        )
 
     def build_created_response(self, create_record: Callable[[], ModelT]) -> Response:
         """Run `create_record` at most once for the request's Idempotency-Key."""
         record = create_once(self.request, create_record, self.get_queryset)
-        return Response(self.get_serializer(record).data, status=status.HTTP_201_CREATED)
+        return Response(self.serialize_record(record), status=status.HTTP_201_CREATED)

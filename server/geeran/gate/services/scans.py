@@ -2,10 +2,11 @@
 
 import math
 from datetime import datetime, timedelta
+from typing import TypeVar
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Subquery, TextField, Value
+from django.db.models import Model, QuerySet, Subquery, TextField, Value
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -27,9 +28,35 @@ from geeran.gate.reasons import GateReason
 from geeran.notifications.models import NotificationKind
 from geeran.notifications.services import notify_users, publish_change
 
+ModelT = TypeVar("ModelT", bound=Model)
+
 RECORDING_TIMEOUT = timedelta(minutes=2)
 TYPED_FAILURE_PERIOD = timedelta(minutes=5)
 MAX_TYPED_FAILURE_COUNT = 10
+
+# Most of a scan's time goes to building SQL, in proportion to the number of columns. So these two
+# load only what the gate reads. The statement-count tests fail if a deferred column is touched.
+UNIT_FIELDS = ["unit__building", "unit__number"]
+SCANNED_PASSES = GatePass.objects.select_related("unit", "issuer").only(
+    *["kind", "holder_name", "relation", "party_size", "valid_from", "valid_to", "multi_entry"],
+    *["status", "secret", "last_entry_at", "is_inside", "issuer__status", "issuer__full_name", *UNIT_FIELDS],
+)
+# Locking the pass makes two gates take turns; locking the event does the same for a double tap.
+LOCKED_SCANS = (
+    GateEvent.objects.filter(gate_pass__isnull=False)
+    .select_for_update(of=["self", "gate_pass"], no_key=True)
+    .select_related("unit", "gate_pass__issuer")
+    .only(
+        *["created_at", "method", "reason", "direction", "holder_kind", "holder_name", "party_size", *UNIT_FIELDS],
+        *["gate_pass__kind", "gate_pass__multi_entry", "gate_pass__status", "gate_pass__is_inside"],
+        "gate_pass__issuer__status",
+    )
+)
+
+
+def find_one(queryset: QuerySet[ModelT]) -> ModelT | None:
+    """Like first(), without the cost of its ORDER BY, for a queryset that matches at most one row."""
+    return next(iter(queryset), None)
 
 
 def find_status_denial(gate_pass: GatePass) -> DenialReason | None:
@@ -70,7 +97,7 @@ def scan_payload(*, guard: User, payload: str) -> GateEvent:
     claims = parse_payload(payload)
     if claims is None:
         return log_invalid_code(guard=guard, method=ScanMethod.QR)
-    gate_pass = GatePass.objects.select_related("unit", "issuer").filter(id=claims.pass_id).first()
+    gate_pass = find_one(SCANNED_PASSES.filter(id=claims.pass_id))
     if gate_pass is None or not is_payload_authentic(payload, gate_pass=gate_pass, expires_at=claims.expires_at):
         return log_invalid_code(guard=guard, method=ScanMethod.QR)
     return log_scan(guard=guard, method=ScanMethod.QR, gate_pass=gate_pass, code_expires_at=claims.expires_at)
@@ -91,12 +118,9 @@ def scan_typed_id(*, guard: User, typed_id: str) -> GateEvent:
     """`typed_id` is the ID of a visitor or tenant pass, or an owner's temporary ID."""
     check_typed_failure_limit(guard)
     temporary_ids = TemporaryPassId.objects.filter(id=typed_id)
-    gate_pass = (
-        GatePass.objects.select_related("unit", "issuer")
-        .filter(id=Coalesce(Subquery(temporary_ids.values("gate_pass_id")), Value(typed_id), output_field=TextField()))
-        .annotate(code_expires_at=Subquery(temporary_ids.values("expires_at")))
-        .first()
-    )
+    pass_id = Coalesce(Subquery(temporary_ids.values("gate_pass_id")), Value(typed_id), output_field=TextField())
+    code_expires_at = Subquery(temporary_ids.values("expires_at"))
+    gate_pass = find_one(SCANNED_PASSES.filter(id=pass_id).annotate(code_expires_at=code_expires_at))
     # An owner's permanent ID can be read from any old screenshot of the QR code.
     if gate_pass is None or (gate_pass.kind == PassKind.OWNER and gate_pass.id == typed_id):
         return log_invalid_code(guard=guard, method=ScanMethod.TYPED)
@@ -105,7 +129,7 @@ def scan_typed_id(*, guard: User, typed_id: str) -> GateEvent:
     )
 
 
-def admit_holder(gate_pass: GatePass) -> None:
+def admit_holder(gate_pass: GatePass, holder_name: str) -> None:
     gate_pass.last_entry_at = timezone.now()
     gate_pass.is_inside = gate_pass.kind != PassKind.OWNER
     if not gate_pass.multi_entry:
@@ -116,7 +140,7 @@ def admit_holder(gate_pass: GatePass) -> None:
             user_ids=[gate_pass.issuer_id],
             kind=NotificationKind.PERMIT_USED,
             record_id=gate_pass.id,
-            parameters={"name": gate_pass.holder_name},
+            parameters={"name": holder_name},
         )
 
 
@@ -125,7 +149,7 @@ def record_entry(event: GateEvent, gate_pass: GatePass) -> None:
     event.reason = event.reason or find_status_denial(gate_pass)
     if event.reason is None:
         event.direction = Direction.IN
-        admit_holder(gate_pass)
+        admit_holder(gate_pass, event.holder_name or "")
     event.save(update_fields=["reason", "direction"])
 
 
@@ -140,10 +164,7 @@ def record_exit(event: GateEvent, gate_pass: GatePass) -> None:
 def record_direction(*, guard: User, event_id: UUID | str, direction: Direction) -> GateEvent:
     """Record `direction` on a scan of `guard`. Repeating the call returns the first result."""
     with transaction.atomic():
-        # Locking the pass makes two gates take turns; locking the event does the same for a double tap.
-        events = GateEvent.objects.select_for_update(of=["self", "gate_pass"], no_key=True)
-        events = events.select_related("unit", "gate_pass__issuer")
-        event = events.filter(id=event_id, guard=guard, gate_pass__isnull=False).first()
+        event = find_one(LOCKED_SCANS.filter(id=event_id, guard=guard))
         if event is None or event.gate_pass is None:
             get_object_or_404(guard.gate_events, id=event_id)
             raise RefusalError(GateReason.INVALID_CODE)
