@@ -99,6 +99,7 @@ export async function startApp(services: Services): Promise<StartedApp> {
       setSessionToken(token);
       // A response to the previous account can have arrived after its sign-out.
       queryClient.removeQueries();
+      queryClient.setQueryDefaults(ACCOUNT_KEY, { meta: { persistence: 'essential' } });
       queryClient.setQueryData(ACCOUNT_KEY, account);
       store.dispatch(markSignedIn());
     },

@@ -47,7 +47,8 @@ class ApiViewSet(GenericViewSet[ModelT]):
         return dict(get_shared_serializer(serializer_class).run_validation(self.request.query_params.dict()))
 
     def serialize_record(self, record: object) -> dict[str, Any]:
-        return get_shared_serializer(self.get_serializer_class()).to_representation(record)
+        serializer = get_shared_serializer(self.serializer_class)  # type: ignore[arg-type]
+        return serializer.to_representation(record)
 
     def build_response(self, record: object) -> Response:
         return Response(self.serialize_record(record))

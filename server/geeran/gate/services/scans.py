@@ -125,7 +125,10 @@ def scan_typed_id(*, guard: User, typed_id: str) -> GateEvent:
     if gate_pass is None or (gate_pass.kind == PassKind.OWNER and gate_pass.id == typed_id):
         return log_invalid_code(guard=guard, method=ScanMethod.TYPED)
     return log_scan(
-        guard=guard, method=ScanMethod.TYPED, gate_pass=gate_pass, code_expires_at=gate_pass.code_expires_at
+        guard=guard,
+        method=ScanMethod.TYPED,
+        gate_pass=gate_pass,
+        code_expires_at=gate_pass.code_expires_at,  # type: ignore[attr-defined]
     )
 
 
