@@ -14,6 +14,8 @@ export interface SubmitFormOptions<Values extends FieldValues> {
   defaultValues: NoInfer<Values>;
   /** Keeps what is typed under this ID across restarts, until it is submitted or the user signs out. */
   draftId?: string;
+  /** For a form that stays on screen for the next entry. */
+  isClearedOnSuccess?: boolean;
   /** Send with a mutation's mutateAsync, which shows the toast of a failure. */
   onSubmit(submission: Submission<NoInfer<Values>>): Promise<unknown>;
 }
@@ -36,6 +38,7 @@ export function useSubmitForm<Values extends FieldValues>({
   schema,
   defaultValues,
   draftId,
+  isClearedOnSuccess,
   onSubmit,
 }: SubmitFormOptions<Values>): SubmitForm<Values> {
   const store = useAppStore();
@@ -73,7 +76,7 @@ export function useSubmitForm<Values extends FieldValues>({
       return;
     }
     idempotencyKey.current = undefined;
-    form.reset(form.getValues());
+    form.reset(isClearedOnSuccess ? defaultValues : form.getValues());
     if (draftId) store.dispatch(deleteDraft(draftId));
   }
 

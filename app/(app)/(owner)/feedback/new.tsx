@@ -1,0 +1,1 @@
+export { NewFeedbackScreen as default } from '@/features/feedback/NewFeedbackScreen';

@@ -1,0 +1,1 @@
+export { FeedbackQueue as default } from '@/features/feedback/FeedbackQueue';

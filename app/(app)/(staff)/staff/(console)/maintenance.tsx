@@ -1,0 +1,1 @@
+export { MaintenanceQueue as default } from '@/features/maintenance/staff/MaintenanceQueue';

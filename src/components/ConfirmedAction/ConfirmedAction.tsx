@@ -1,0 +1,38 @@
+import { type ComponentProps, useState } from 'react';
+
+import { t } from '@/i18n';
+import { showSuccessToast } from '@/utils/toasts';
+
+import { ConfirmationDialog } from '../ConfirmationDialog/ConfirmationDialog';
+
+type DialogProps = ComponentProps<typeof ConfirmationDialog>;
+
+interface ConfirmedActionProps extends Pick<DialogProps, 'icon' | 'tone' | 'title' | 'message' | 'confirmLabel'> {
+  successMessage: string;
+  /** Send with a mutation's mutateAsync, which shows the toast of a failure. */
+  onConfirm(): Promise<unknown>;
+  onClose(): void;
+}
+
+/** A ConfirmationDialog that is busy while `onConfirm` runs, and then closes. */
+export function ConfirmedAction({ successMessage, onConfirm, onClose, ...dialogProps }: ConfirmedActionProps) {
+  const [isBusy, setIsBusy] = useState(false);
+
+  function runAction() {
+    setIsBusy(true);
+    onConfirm().then(() => {
+      showSuccessToast(successMessage);
+      onClose();
+    }, onClose);
+  }
+
+  return (
+    <ConfirmationDialog
+      {...dialogProps}
+      cancelLabel={t('common.back')}
+      isBusy={isBusy}
+      onConfirm={runAction}
+      onCancel={onClose}
+    />
+  );
+}
