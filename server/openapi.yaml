@@ -896,6 +896,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /feedback:
+    get:
+      operationId: feedback_list
+      description: Staff get open feedback oldest first, as a queue; any other list
+        is newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+          minLength: 1
+      tags:
+      - feedback
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeedbackList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: feedback_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - feedback
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateFeedbackRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /feedback/{id}:
+    get:
+      operationId: feedback_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - feedback
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /feedback/{id}/close:
+    post:
+      operationId: feedback_close_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - feedback
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /feedback/{id}/replies:
+    post:
+      operationId: feedback_replies_create
+      description: A staff reply makes the feedback answered, and an owner reply reopens
+        it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - feedback
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReplyRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /gate-events:
     get:
       operationId: gate_events_list
@@ -1149,6 +1325,391 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests:
+    get:
+      operationId: maintenance_requests_list
+      description: Staff get a queue, oldest first, unless they filter by a final
+        status. Any other list is newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - submitted
+          - assigned
+          - quoted
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          - rejected
+          - open
+          type: string
+          x-spec-enum-id: 9e0ccca861aa32db
+          minLength: 1
+        description: open means any status that can still change.
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - maintenance-requests
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMaintenanceRequestList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: maintenance_requests_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - maintenance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateMaintenanceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /maintenance-requests/{id}:
+    get:
+      operationId: maintenance_requests_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/accept:
+    post:
+      operationId: maintenance_requests_accept_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteAcceptanceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/assign:
+    post:
+      operationId: maintenance_requests_assign_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/cancel:
+    post:
+      operationId: maintenance_requests_cancel_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenanceCancellationRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/complete:
+    post:
+      operationId: maintenance_requests_complete_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/notes:
+    post:
+      operationId: maintenance_requests_notes_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - maintenance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateStaffNoteRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/quote:
+    post:
+      operationId: maintenance_requests_quote_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/reject:
+    post:
+      operationId: maintenance_requests_reject_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/start:
+    post:
+      operationId: maintenance_requests_start_create
+      description: Starting an assigned request, which has no quote, sets its cost
+        to 0.00.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
           description: ''
         default:
           description: A refusal or a failure.
@@ -2362,6 +2923,15 @@ components:
       - publishedAt
       - title
       - type
+    AssignmentRequest:
+      type: object
+      properties:
+        assigneeName:
+          type: string
+          minLength: 2
+          maxLength: 100
+      required:
+      - assigneeName
     BadRow:
       type: object
       properties:
@@ -2623,6 +3193,64 @@ components:
       - name
       - openTime
       - slotMinutes
+    CreateFeedbackRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - complaint
+          - suggestion
+          type: string
+          x-spec-enum-id: 3342a042ebba521c
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - body
+      - subject
+      - type
+    CreateMaintenanceRequest:
+      type: object
+      properties:
+        unitId:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - plumbing
+          - electricity
+          - cleaning
+          - irrigation
+          - other
+          type: string
+          x-spec-enum-id: c67d2bbe24870441
+        description:
+          type: string
+          minLength: 10
+          maxLength: 1000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        preferredDate:
+          type: string
+          format: date
+      required:
+      - category
+      - description
+      - preferredDate
+      - unitId
     CreateManualEntryRequest:
       type: object
       properties:
@@ -2706,6 +3334,15 @@ components:
       - fullName
       - phone
       - unitNumber
+    CreateReplyRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
     CreateScanRequest:
       type: object
       properties:
@@ -2717,6 +3354,15 @@ components:
           type: string
           minLength: 1
           pattern: ^[0-9]{10}$
+    CreateStaffNoteRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - text
     CreateTenantRequest:
       type: object
       properties:
@@ -2878,6 +3524,69 @@ components:
       - name
       - openTime
       - slotMinutes
+    Feedback:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        ownerPhone:
+          type: string
+        unitLabels:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        type:
+          enum:
+          - complaint
+          - suggestion
+          type: string
+          x-spec-enum-id: 3342a042ebba521c
+        subject:
+          type: string
+        body:
+          type: string
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+        replies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reply'
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - createdAt
+      - id
+      - ownerId
+      - ownerName
+      - ownerPhone
+      - photoKey
+      - replies
+      - status
+      - subject
+      - type
+      - unitLabels
+      - updatedAt
     GateEvent:
       type: object
       description: Has no pass ID, because a pass ID opens the gate. The holder's
@@ -3162,6 +3871,108 @@ components:
       - contactName
       - contactPhone
       - label
+    MaintenanceCancellationRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          default: ''
+          description: Required of staff.
+          maxLength: 500
+    MaintenanceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+          format: uuid
+        unitLabel:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerName:
+          type: string
+          nullable: true
+          description: Staff only.
+        ownerPhone:
+          type: string
+          nullable: true
+          description: Staff only.
+        category:
+          enum:
+          - plumbing
+          - electricity
+          - cleaning
+          - irrigation
+          - other
+          type: string
+          x-spec-enum-id: c67d2bbe24870441
+        description:
+          type: string
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        preferredDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - submitted
+          - assigned
+          - quoted
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          - rejected
+          type: string
+          x-spec-enum-id: 1ce0e409cd6d8630
+        assigneeName:
+          type: string
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        currency:
+          type: string
+          default: EGP
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusChange'
+        staffNotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffNote'
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - assigneeName
+      - category
+      - cost
+      - createdAt
+      - description
+      - id
+      - ownerId
+      - photoKeys
+      - preferredDate
+      - staffNotes
+      - status
+      - timeline
+      - unitId
+      - unitLabel
+      - updatedAt
     ManagedUnit:
       type: object
       properties:
@@ -3375,6 +4186,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Facility'
+    PaginatedFeedbackList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feedback'
     PaginatedGateLogEntryList:
       type: object
       required:
@@ -3403,6 +4228,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GatePass'
+    PaginatedMaintenanceRequestList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenanceRequest'
     PaginatedManagedUnitList:
       type: object
       required:
@@ -3682,6 +4521,29 @@ components:
           type: integer
       required:
       - registrations
+    QuoteAcceptanceRequest:
+      type: object
+      properties:
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The cost that the owner saw.
+      required:
+      - cost
+    QuoteRequest:
+      type: object
+      properties:
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        comment:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - cost
     RecordDirectionRequest:
       type: object
       properties:
@@ -3751,6 +4613,30 @@ components:
           maxLength: 500
       required:
       - rejectionReason
+    Reply:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+          nullable: true
+        text:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - authorId
+      - authorName
+      - id
+      - text
     SaveEmergencyContactRequest:
       type: object
       properties:
@@ -3933,6 +4819,65 @@ components:
       - freeCapacity
       - slotStart
       - startsAt
+    StaffNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+          nullable: true
+        text:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - authorId
+      - authorName
+      - id
+      - text
+    StatusChange:
+      type: object
+      properties:
+        status:
+          enum:
+          - submitted
+          - assigned
+          - quoted
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          - rejected
+          type: string
+          x-spec-enum-id: 1ce0e409cd6d8630
+        at:
+          type: string
+          format: date-time
+        actorName:
+          type: string
+          nullable: true
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        comment:
+          type: string
+          description: What a quote covers, or why the request was cancelled.
+      required:
+      - actorName
+      - at
+      - comment
+      - cost
+      - status
     Tenant:
       type: object
       properties:
@@ -4105,6 +5050,7 @@ components:
           - already_owner
           - already_used
           - bookings_affected
+          - cancellation_reason_required
           - cancellation_too_late
           - closure_ended
           - closure_reversed
@@ -4137,6 +5083,8 @@ components:
           - not_yet_valid
           - pending
           - photo_not_found
+          - preferred_date_past
+          - quote_changed
           - rate_limited
           - registration_pending
           - revoked
