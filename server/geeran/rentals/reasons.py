@@ -1,0 +1,6 @@
+from geeran.common.errors import Reason
+
+
+class RentalReason(Reason):
+    UNIT_ALREADY_LISTED = 409, "The unit already has a live listing."
+    LISTING_CHANGED = 409, "The listing was edited after the given version."

@@ -1,0 +1,116 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import * as z from 'zod/mini';
+
+import type { Listing } from '@/api/services/listings';
+import { ChoiceField } from '@/components/Form/ChoiceField';
+import { FormCard, FormScreen } from '@/components/Form/FormScreen';
+import { StepperField } from '@/components/Form/StepperField';
+import { TextField } from '@/components/Form/TextField';
+import { UnitField } from '@/components/Form/UnitField';
+import { Note } from '@/components/Note/Note';
+import { PhotoField } from '@/components/Photo/PhotoField';
+import { RecordLoader } from '@/components/Screen/RecordLoader';
+import { UnitRequired } from '@/components/UnitRequired/UnitRequired';
+import { useCreateListingMutation, useListingQuery, useUpdateListingMutation } from '@/hooks/queries/listings';
+import { useAccount } from '@/hooks/useAccount';
+import { photosSchema, usePhotoForm } from '@/hooks/usePhotoForm';
+import { t } from '@/i18n';
+import { amountSchema, createTextSchema } from '@/utils/fieldSchemas';
+import { goBack } from '@/utils/navigation';
+import { formatPhone } from '@/utils/text';
+
+import { getPeriodOptions, PERIODS } from './listingDisplay';
+
+const MAX_BEDROOM_COUNT = 20;
+const MAX_PHOTO_COUNT = 8;
+
+const listingSchema = z.object({
+  unitId: z.string(),
+  bedrooms: z.number(),
+  price: amountSchema,
+  period: z.enum(PERIODS),
+  description: createTextSchema(1, 2000),
+  photos: photosSchema,
+});
+
+function ListingForm({ unitId, listing }: { unitId: string; listing?: Listing }) {
+  const account = useAccount();
+  const creation = useCreateListingMutation();
+  const update = useUpdateListingMutation();
+  const form = usePhotoForm({
+    schema: listingSchema,
+    draftId: listing ? undefined : `listing:${unitId}`,
+    defaultValues: {
+      unitId,
+      bedrooms: listing?.bedrooms ?? 2,
+      price: listing?.price ?? '',
+      period: listing?.period ?? 'month',
+      description: listing?.description ?? '',
+      photos: listing?.photoKeys.map((key) => ({ key })) ?? [],
+    },
+    async onSubmit(submission) {
+      if (listing) {
+        await update.mutateAsync({ id: listing.id, ...submission.body });
+        goBack();
+      } else {
+        const { id } = await creation.mutateAsync(submission);
+        router.replace(`/rentals/${id}`);
+      }
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      title={t(listing ? 'rentals.form.editTitle' : 'rentals.new')}
+      form={form}
+      submitLabel={t('rentals.form.submit')}
+    >
+      <FormCard>
+        {!listing && <UnitField control={control} name="unitId" />}
+        <StepperField
+          control={control}
+          name="bedrooms"
+          label={t('rentals.bedrooms')}
+          hint={t('rentals.form.bedroomsHint')}
+          min={0}
+          max={MAX_BEDROOM_COUNT}
+        />
+        <ChoiceField control={control} name="period" label={t('rentals.period')} options={getPeriodOptions()} />
+        <TextField control={control} name="price" kind="amount" label={t('rentals.form.price')} />
+        <TextField
+          control={control}
+          name="description"
+          kind="paragraph"
+          label={t('rentals.form.description')}
+          placeholder={t('rentals.form.descriptionPlaceholder')}
+        />
+        <PhotoField
+          photoList={form.photoList}
+          label={t('rentals.form.photos')}
+          hint={t('rentals.form.photosHint')}
+          maxCount={MAX_PHOTO_COUNT}
+        />
+      </FormCard>
+      <Note
+        icon="call-outline"
+        text={t('rentals.form.phoneNotice', { phone: formatPhone(listing?.ownerPhone ?? account.phone) })}
+      />
+      {listing && <Note icon="eye-off-outline" text={t('rentals.form.reviewNotice')} />}
+    </FormScreen>
+  );
+}
+
+export function NewListingScreen() {
+  return <UnitRequired title={t('rentals.new')}>{(unit) => <ListingForm unitId={unit.id} />}</UnitRequired>;
+}
+
+export function ListingEditorScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+
+  return (
+    <RecordLoader title={t('rentals.form.editTitle')} query={useListingQuery(id)}>
+      {(listing) => <ListingForm unitId={listing.unitId} listing={listing} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,88 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import type { Listing } from '@/api/services/listings';
+import { Button } from '@/components/Button/Button';
+import { layoutStyles, Row } from '@/components/Layout/Layout';
+import { ReasonSheet } from '@/components/ReasonSheet/ReasonSheet';
+import { RecordLoader } from '@/components/Screen/RecordLoader';
+import { Screen } from '@/components/Screen/Screen';
+import { StatusChip } from '@/components/StatusChip/StatusChip';
+import { useApproveListingMutation, useListingQuery, useRejectListingMutation } from '@/hooks/queries/listings';
+import { t } from '@/i18n';
+import { goBack } from '@/utils/navigation';
+import { isolateLtr } from '@/utils/text';
+import { showSuccessToast } from '@/utils/toasts';
+
+import { ListingDetails } from './ListingDetails';
+import { getStatusChip } from './listingDisplay';
+
+function finishReview(message: string): void {
+  showSuccessToast(message);
+  goBack();
+}
+
+function ReviewActions({ listing }: { listing: Listing }) {
+  const approval = useApproveListingMutation();
+  const rejection = useRejectListingMutation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const isPending = listing.status === 'pending';
+  const rejectLabel = t(isPending ? 'staff.reject' : 'rentals.review.takeDown');
+
+  function approveListing() {
+    approval.mutate(listing, { onSuccess: () => finishReview(t('rentals.review.approved')) });
+  }
+
+  async function rejectListing(rejectionReason: string) {
+    await rejection.mutateAsync({ id: listing.id, rejectionReason });
+    finishReview(t('rentals.review.rejected'));
+  }
+
+  return (
+    <Row>
+      <Button
+        variant="dangerOutline"
+        label={rejectLabel}
+        onPress={() => setIsRejecting(true)}
+        style={layoutStyles.flexible}
+      />
+      {isPending && (
+        <Button
+          label={t('staff.approve')}
+          isBusy={approval.isPending}
+          onPress={approveListing}
+          style={layoutStyles.flexible}
+        />
+      )}
+      {isRejecting && (
+        <ReasonSheet
+          title={t(isPending ? 'rentals.review.rejectTitle' : 'rentals.review.takeDownTitle')}
+          hint={t('rentals.review.reasonHint')}
+          confirmLabel={rejectLabel}
+          onConfirm={rejectListing}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function ReviewScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useListingQuery(id);
+
+  return (
+    <RecordLoader title={t('staff.tabs.rentals')} query={query}>
+      {(listing) => (
+        <Screen
+          title={isolateLtr(listing.unitLabel)}
+          trailing={<StatusChip {...getStatusChip(listing)} />}
+          footer={listing.status !== 'rejected' && <ReviewActions listing={listing} />}
+          onRefresh={query.refetch}
+        >
+          <ListingDetails listing={listing} />
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}
