@@ -1332,6 +1332,332 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /listings:
+    get:
+      operationId: listings_list
+      description: Staff's pending listings are listed oldest first, as a queue; any
+        other list is newest first.
+      parameters:
+      - in: query
+        name: bedrooms
+        schema:
+          type: integer
+          maximum: 20
+          minimum: 0
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: maxPrice
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      - in: query
+        name: minBedrooms
+        schema:
+          type: integer
+          maximum: 20
+          minimum: 0
+      - in: query
+        name: minPrice
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+        description: The caller's own ID lists all listings of the caller's units.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - month
+          - day
+          type: string
+          x-spec-enum-id: de3afb5855c274fc
+          minLength: 1
+        description: With a price, month by default.
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - live
+          - paused
+          - rejected
+          type: string
+          x-spec-enum-id: 1346c469a475be65
+          minLength: 1
+        description: Staff only; live by default.
+      tags:
+      - listings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListingList'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: listings_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateListingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+  /listings/{id}:
+    get:
+      operationId: listings_retrieve
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - listings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: listings_partial_update
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateListingRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: listings_destroy
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - listings
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /listings/{id}/approve:
+    post:
+      operationId: listings_approve_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApproveListingRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /listings/{id}/pause:
+    post:
+      operationId: listings_pause_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - listings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /listings/{id}/reject:
+    post:
+      operationId: listings_reject_create
+      description: Also takes down a live or paused listing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /listings/{id}/resume:
+    post:
+      operationId: listings_resume_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - listings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /maintenance-requests:
     get:
       operationId: maintenance_requests_list
@@ -2923,6 +3249,12 @@ components:
       - publishedAt
       - title
       - type
+    ApproveListingRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that staff saw. A later one is refused.
     AssignmentRequest:
       type: object
       properties:
@@ -3218,6 +3550,42 @@ components:
       - body
       - subject
       - type
+    CreateListingRequest:
+      type: object
+      properties:
+        bedrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        period:
+          enum:
+          - month
+          - day
+          type: string
+          x-spec-enum-id: de3afb5855c274fc
+        description:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 8
+        unitId:
+          type: string
+          format: uuid
+      required:
+      - bedrooms
+      - description
+      - period
+      - price
+      - unitId
     CreateMaintenanceRequest:
       type: object
       properties:
@@ -3871,6 +4239,75 @@ components:
       - contactName
       - contactPhone
       - label
+    Listing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+          format: uuid
+        unitLabel:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        ownerPhone:
+          type: string
+        bedrooms:
+          type: integer
+          description: 0 is a studio.
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        period:
+          enum:
+          - month
+          - day
+          type: string
+          x-spec-enum-id: de3afb5855c274fc
+        description:
+          type: string
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        status:
+          enum:
+          - pending
+          - live
+          - paused
+          - rejected
+          type: string
+          x-spec-enum-id: 1346c469a475be65
+        rejectionReason:
+          type: string
+        version:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bedrooms
+      - createdAt
+      - description
+      - id
+      - ownerId
+      - ownerName
+      - ownerPhone
+      - period
+      - photoKeys
+      - price
+      - rejectionReason
+      - status
+      - unitId
+      - unitLabel
+      - version
     MaintenanceCancellationRequest:
       type: object
       properties:
@@ -4228,6 +4665,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GatePass'
+    PaginatedListingList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Listing'
     PaginatedMaintenanceRequestList:
       type: object
       required:
@@ -4445,6 +4896,33 @@ components:
           type: integer
           minimum: 0
           description: How many future bookings this change may cancel; see GET /facilities/{id}/affected-bookings.
+    PatchedUpdateListingRequest:
+      type: object
+      properties:
+        bedrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        period:
+          enum:
+          - month
+          - day
+          type: string
+          x-spec-enum-id: de3afb5855c274fc
+        description:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 8
     PatchedUpdateTenantRequest:
       type: object
       properties:
@@ -5077,6 +5555,7 @@ components:
           - last_staff
           - lease_ended
           - lease_reversed
+          - listing_changed
           - method_not_allowed
           - no_shared_pass
           - not_found
@@ -5103,6 +5582,7 @@ components:
           - too_many_pixels
           - too_many_registrations
           - unauthenticated
+          - unit_already_listed
           - unit_exists
           - unit_not_owned
           - unknown_unit
