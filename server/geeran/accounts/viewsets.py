@@ -47,7 +47,7 @@ class ApiViewSet(GenericViewSet[ModelT]):
         return dict(get_shared_serializer(serializer_class).run_validation(self.request.query_params.dict()))
 
     def serialize_record(self, record: object) -> dict[str, Any]:
-        serializer = get_shared_serializer(self.serializer_class)  # type: ignore[arg-type]
+        serializer = get_shared_serializer(self.get_serializer_class())  # type: ignore[arg-type]
         return serializer.to_representation(record)
 
     def build_response(self, record: object) -> Response:
