@@ -3,7 +3,6 @@ import type { PushService } from '@/services/push';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-
 const HANDLE_KEY = 'fakePushHandle';
 const POLL_INTERVAL_MS = 2_000;
 

@@ -2225,6 +2225,16 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - ar
+          type: string
+          x-spec-enum-id: ac1757d67890d125
+          minLength: 1
+        description: The account's language by default.
       tags:
       - notifications
       security:
@@ -4467,7 +4477,7 @@ components:
       - id
     Notification:
       type: object
-      description: The title and body are in the account's language.
+      description: The title and body are in the requested language.
       properties:
         id:
           type: string
@@ -4997,8 +5007,17 @@ components:
       properties:
         registrations:
           type: integer
+        maintenance:
+          type: integer
+        feedback:
+          type: integer
+        rentals:
+          type: integer
       required:
+      - feedback
+      - maintenance
       - registrations
+      - rentals
     QuoteAcceptanceRequest:
       type: object
       properties:

@@ -66,6 +66,7 @@ export function createFakeApi() {
     ...rentals.routes,
   };
   const failures = new Map<Route, Failure>();
+  let answering: Promise<unknown> = Promise.resolve();
   const requests: { route: Route; request: object }[] = [];
 
   const adapter: AxiosAdapter = async (config) => {
@@ -73,6 +74,7 @@ export function createFakeApi() {
     const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     const request = { params, query: config.params ?? {}, body, idempotencyKey: config.headers.get('Idempotency-Key') };
     requests.push({ route, request });
+    await answering;
 
     const failure = failures.get(route);
     if (failure) throw createFailureError(config, failure);
@@ -100,6 +102,8 @@ export function createFakeApi() {
     notifications: notifications.records,
     photos: photos.records,
     rentals: rentals.records,
+    /** From now on, no request is answered. */
+    holdResponses: () => void (answering = new Promise(() => undefined)),
     /** Makes `route` fail until restoreRoute. */
     failRoute: (route: Route, failure: Failure) => void failures.set(route, failure),
     restoreRoute: (route: Route) => void failures.delete(route),

@@ -25,6 +25,20 @@ function waitForPush(page: Page, text: string) {
   return page.waitForEvent('console', { predicate: (message) => message.text() === `Push: ${text}`, timeout: 45_000 });
 }
 
+test('check 12: a reply to a complaint is pushed and shows in the thread', async ({ openApp }) => {
+  const { token } = await createOwner();
+  const complaint = { type: 'complaint', subject: 'Broken street lamp', body: 'The lamp by our door is dark.' };
+  const { id } = await callApi(token, 'POST /feedback', complaint);
+  const page = await openListeningApp(openApp, token);
+  const push = waitForPush(page, 'Management replied – Broken street lamp');
+
+  await callApi(getSampleToken('staff'), `POST /feedback/${id}/replies`, { text: 'We will replace it today.' });
+  await push;
+  await page.evaluate('tapLatestPush()');
+
+  await expect(getText(page, 'We will replace it today.')).toBeVisible();
+});
+
 test("a visitor's entry is pushed and shows on the open permit", async ({ openApp }) => {
   const owner = await createOwner();
   const permit = await createPermit(owner);

@@ -59,7 +59,12 @@ export function createAccountResource() {
     'POST /registrations/{id}/approve': ({ params }) => updateRecord(registrations, params.id, { status: 'approved' }),
     'POST /registrations/{id}/reject': ({ params, body }) =>
       updateRecord(registrations, params.id, { status: 'rejected', ...body }),
-    'GET /queue-counts': () => ({ registrations: registrations.filter(({ status }) => status === 'pending').length }),
+    'GET /queue-counts': () => ({
+      registrations: registrations.filter(({ status }) => status === 'pending').length,
+      maintenance: 0,
+      feedback: 0,
+      rentals: 0,
+    }),
     'POST /users': ({ body }) => ({
       id: createId(),
       status: 'approved',

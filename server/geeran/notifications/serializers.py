@@ -1,13 +1,20 @@
+from typing import Any
+
 from rest_framework import serializers
 
+from geeran.accounts.models import Language
 from geeran.common import fields
 from geeran.common.serializers import Serializer
-from geeran.notifications.models import Notification, NotificationKind, Platform
+from geeran.notifications.models import NotificationKind, Platform
 from geeran.notifications.texts import render_text
 
 
+class InboxQuerySerializer(Serializer):
+    language = serializers.ChoiceField(Language.choices, required=False, help_text="The account's language by default.")
+
+
 class NotificationSerializer(Serializer):
-    """The title and body are in the account's language."""
+    """The title and body are in the requested language."""
 
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(NotificationKind.choices)
@@ -17,11 +24,11 @@ class NotificationSerializer(Serializer):
     isRead = serializers.BooleanField(source="is_read")
     createdAt = fields.InstantField(source="created_at")
 
-    def get_title(self, notification: Notification) -> str:
-        return render_text(notification, notification.user.language).title
+    def get_title(self, notification: Any) -> str:
+        return render_text(notification, notification.language).title
 
-    def get_body(self, notification: Notification) -> str:
-        return render_text(notification, notification.user.language).body
+    def get_body(self, notification: Any) -> str:
+        return render_text(notification, notification.language).body
 
 
 class NotificationSettingsSerializer(Serializer):

@@ -1,4 +1,4 @@
-from django.db.models import QuerySet
+from django.db.models import QuerySet, Value
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -8,7 +8,12 @@ from rest_framework.response import Response
 from geeran.accounts.permissions import ALL_ROLES
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.notifications.models import Device, Notification, NotificationSettings
-from geeran.notifications.serializers import DeviceSerializer, NotificationSerializer, NotificationSettingsSerializer
+from geeran.notifications.serializers import (
+    DeviceSerializer,
+    InboxQuerySerializer,
+    NotificationSerializer,
+    NotificationSettingsSerializer,
+)
 from geeran.notifications.services import register_device
 
 
@@ -18,8 +23,10 @@ class NotificationViewSet(ApiViewSet[Notification]):
     roles = dict.fromkeys(["list", "read", "read_all"], ALL_ROLES)
 
     def get_queryset(self) -> QuerySet[Notification]:
-        return self.user.notifications.all()
+        language = self.validate_query(InboxQuerySerializer).get("language", self.user.language)
+        return self.user.notifications.annotate(language=Value(language))
 
+    @extend_schema(parameters=[InboxQuerySerializer])
     def list(self, request: Request) -> Response:
         return self.build_page_response(self.get_queryset().order_by("-created_at"))
 

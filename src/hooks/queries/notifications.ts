@@ -8,6 +8,7 @@ import {
   registerDevice,
   saveNotificationSettings,
 } from '@/api/services/notifications';
+import { getLanguage } from '@/i18n';
 import { markPushAsked } from '@/redux/slices/preferences';
 import { savePushHandle } from '@/redux/slices/session';
 import { useAppStore } from '@/redux/store';
@@ -18,7 +19,8 @@ import { useListQuery, useWriteMutation } from './shared';
 
 const SETTINGS_KEY = ['notification-settings'];
 
-export const useNotificationsQuery = () => useListQuery('notifications', {}, fetchNotifications);
+export const useNotificationsQuery = () =>
+  useListQuery('notifications', { language: getLanguage() }, fetchNotifications);
 
 export const useReadNotificationMutation = () =>
   useWriteMutation(['notifications'], readNotification, { hasOwnErrorUi: true });

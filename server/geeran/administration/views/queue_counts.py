@@ -5,6 +5,9 @@ from geeran.accounts.models import User
 from geeran.accounts.permissions import STAFF
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.administration.serializers.queue_counts import QueueCountsSerializer
+from geeran.feedback import selectors as feedback
+from geeran.maintenance import selectors as maintenance
+from geeran.rentals import selectors as rentals
 from geeran.units.models import Registration, RegistrationStatus
 
 
@@ -13,5 +16,10 @@ class QueueCountsViewSet(ApiViewSet[User]):
     roles = {"retrieve": STAFF}
 
     def retrieve(self, request: Request) -> Response:
-        counts = {"registrations": Registration.objects.filter(status=RegistrationStatus.PENDING).count()}
+        counts = {
+            "registrations": Registration.objects.filter(status=RegistrationStatus.PENDING).count(),
+            "maintenance": maintenance.count_waiting_for_staff(),
+            "feedback": feedback.count_waiting_for_staff(),
+            "rentals": rentals.count_waiting_for_staff(),
+        }
         return self.build_response(counts)

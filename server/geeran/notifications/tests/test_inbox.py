@@ -23,6 +23,12 @@ def test_user_text_is_not_read_as_a_template(owner, owner_client):
     assert get_results(owner_client.get("/notifications"))[0]["body"] == "{name}|{0} has entered the compound."
 
 
+def test_inbox_is_in_the_requested_language(owner, owner_client):
+    create_notification(owner)
+
+    assert get_results(owner_client.get("/notifications", {"language": "ar"}))[0]["title"] == "وصل زائرك"
+
+
 def test_reading_returns_the_record_to_open(owner, owner_client):
     entry = owner_client.post(f"/notifications/{create_notification(owner).id}/read").json()
 
