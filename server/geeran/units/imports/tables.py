@@ -1,6 +1,7 @@
 """Reads the table of an .xlsx or CSV file: its header and the rows below it."""
 
 import csv
+import fnmatch
 import io
 import zipfile
 from collections.abc import Iterable, Iterator, Sequence
@@ -63,9 +64,19 @@ def read_csv_table(content: bytes) -> Table | None:
     return None
 
 
-def read_workbook_tables(content: bytes) -> list[Table]:
-    if sum(entry.file_size for entry in zipfile.ZipFile(io.BytesIO(content)).infolist()) > MAX_EXPANDED_BYTES:
+def check_workbook_size(archive: zipfile.ZipFile) -> None:
+    """Count the rows with a value in the raw XML, because parsing 50,000 rows takes seconds."""
+    if sum(entry.file_size for entry in archive.infolist()) > MAX_EXPANDED_BYTES:
         raise RefusalError(UnitReason.IMPORT_TOO_LARGE)
+    for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
+        row_count = sum(b"</v>" in row or b"</is>" in row for row in archive.read(name).split(b"</row>"))
+        # One of the rows is the header.
+        if row_count - 1 > MAX_ROW_COUNT:
+            raise RefusalError(UnitReason.IMPORT_TOO_LARGE)
+
+
+def read_workbook_tables(content: bytes) -> list[Table]:
+    check_workbook_size(zipfile.ZipFile(io.BytesIO(content)))
     workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
     # Explicit bounds, because some programs declare a sheet smaller than it is.
     tables = [

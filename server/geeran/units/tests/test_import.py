@@ -36,7 +36,7 @@ def build_workbook(*sheets):
 def build_archive(content):
     buffer = io.BytesIO()
     with zipfile.ZipFile(buffer, "w", zipfile.ZIP_DEFLATED) as archive:
-        archive.writestr("content.xml", content)
+        archive.writestr("xl/worksheets/sheet1.xml", content)
     return buffer.getvalue()
 
 
@@ -176,6 +176,7 @@ def test_unrecognized_columns_are_reported():
         (lambda: "Building,Unit,Flat\nB1,1,2", (422, "import_repeated_column")),
         (lambda: build_workbook(*[[["Building", "Unit"]]] * 2), (422, "import_several_sheets")),
         (lambda: HEADER + "B1,1\n" * (MAX_ROW_COUNT + 1), (413, "import_too_large")),
+        (lambda: build_archive("<row><c><v>1</v></c></row>" * (MAX_ROW_COUNT + 2)), (413, "import_too_large")),
         (lambda: " " * (MAX_FILE_BYTES + 1), (413, "import_too_large")),
         (lambda: " " * (MAX_FILE_BYTES * 2), (413, "import_too_large")),
         (lambda: build_archive(" " * (MAX_EXPANDED_BYTES + 1)), (413, "import_too_large")),
