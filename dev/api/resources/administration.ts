@@ -1,7 +1,16 @@
-import type { ImportReport, ManagedUnit } from '@/api/services/units';
+import type { ImportReport, ManagedUnit, OwnershipEffects } from '@/api/services/units';
 import type { Person } from '@/api/services/users';
 
-import { addRecord, createId, createPage, type FakeRoutes, findRecord, SAMPLE_INSTANT, updateRecord } from '../records';
+import {
+  addRecord,
+  createId,
+  createPage,
+  type FakeRoutes,
+  findRecord,
+  removeRecord,
+  SAMPLE_INSTANT,
+  updateRecord,
+} from '../records';
 
 import { SAMPLE_UNIT } from './account';
 
@@ -43,7 +52,20 @@ export function createAdministrationResource() {
     ignoredColumns: [],
   };
 
+  const ownershipEffects: OwnershipEffects = {
+    ownerName: 'Tarek Aziz',
+    unitLabel: SAMPLE_UNIT.label,
+    successorName: null,
+    permitCount: 2,
+    listingCount: 0,
+    tenantCount: 1,
+    bookingCount: 0,
+    requestCount: 0,
+    hasContact: false,
+  };
+
   const routes = {
+    'DELETE /me': () => undefined,
     'POST /auth/sign-out-others': () => undefined,
     'GET /users': ({ query }) => createPage(people.filter(({ role }) => role === (query.role ?? role))),
     'POST /users/{id}/disable': ({ params }) => updateRecord(people, params.id, { status: 'disabled' }),
@@ -55,8 +77,11 @@ export function createAdministrationResource() {
         buildManagedUnit({ ...body, id: createId(), label: `${body.building} · ${body.number}`, owners: [] }),
       ),
     'GET /units/{id}': ({ params }) => findRecord(units, params.id),
+    'GET /units/{id}/owners/{userId}': () => ownershipEffects,
+    'DELETE /units/{id}/owners/{userId}': ({ params }) =>
+      removeRecord(findRecord(units, params.id).owners, params.userId),
     'POST /units/import': () => importReport,
   } satisfies Partial<FakeRoutes>;
 
-  return { records: { people, units, importReport }, routes };
+  return { records: { people, units, importReport, ownershipEffects }, routes };
 }

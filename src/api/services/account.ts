@@ -15,3 +15,5 @@ export const revokeOtherSessions = () => sendRequest('POST /auth/sign-out-others
 export const fetchAccount = () => sendRequest('GET /me');
 
 export const updateAccount = (body: Schemas['PatchedUpdateAccountRequest']) => sendRequest('PATCH /me', { body });
+
+export const deleteAccount = () => sendRequest('DELETE /me');

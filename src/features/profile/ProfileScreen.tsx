@@ -63,6 +63,12 @@ export function ProfileScreen() {
         )}
         {status === 'approved' && <SignOutOthersRow />}
         <SignOutRow />
+        <ListRow
+          icon="trash"
+          tone="danger"
+          title={t('account.deletion.title')}
+          onPress={() => router.push('/profile/delete')}
+        />
       </RowGroup>
     </Screen>
   );

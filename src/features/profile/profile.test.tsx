@@ -16,3 +16,39 @@ test('signing out other devices replaces the saved owner code', async () => {
 
   expect(api.listRequests('GET /passes/owner')).toHaveLength(2);
 });
+
+async function confirmDeletion() {
+  await pressButton('Delete account');
+  await pressButton('Delete for good');
+}
+
+test('Delete account states its consequences before it sends anything', async () => {
+  const { api, open } = createTestApp();
+  await open('/profile');
+
+  await pressButton(/Delete account/);
+
+  expect(await screen.findByText(/permits stop working at once/)).toBeOnTheScreen();
+  expect(api.listRequests('DELETE /me')).toEqual([]);
+});
+
+test('a deleted account leaves the phone signed out', async () => {
+  const { phone, open } = createTestApp();
+  await open('/profile/delete');
+
+  await confirmDeletion();
+
+  expect(await screen.findByText('Welcome home')).toBeOnTheScreen();
+  expect(phone.token).toBeNull();
+});
+
+test('a refused deletion keeps the session', async () => {
+  const { api, phone, open } = createTestApp({ role: 'staff' });
+  api.failRoute('DELETE /me', { status: 409, code: 'last_staff' });
+  await open('/profile/delete');
+
+  await confirmDeletion();
+
+  expect(await screen.findByText(/only staff account/)).toBeOnTheScreen();
+  expect(phone.token).toBe('token');
+});

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import type { ManagedUnit } from '@/api/services/units';
+import { Button } from '@/components/Button/Button';
 import { CardRow, ListRow, RowGroup } from '@/components/ListRow/ListRow';
 import { Note } from '@/components/Note/Note';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
@@ -33,6 +34,13 @@ function OwnerCards({ unit }: { unit: ManagedUnit }) {
           t('administration.units.ownerSince', { date: formatDate(owner.since) }),
           owner.status === 'disabled' && t('administration.people.statuses.disabled'),
         )}
+      />
+      <Button
+        variant="dangerText"
+        isCompact
+        label={t('administration.ownership.title')}
+        accessibilityLabel={`${t('administration.ownership.title')}, ${owner.fullName}`}
+        onPress={() => router.push(`/staff/units/${unit.id}/owners/${owner.id}`)}
       />
     </RowGroup>
   ));

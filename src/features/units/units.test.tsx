@@ -37,6 +37,35 @@ describe('units', () => {
   });
 });
 
+describe('ending an ownership', () => {
+  test('the preview lists only what would change', async () => {
+    await openAsStaff('/staff/units/unit-1/owners/owner-1');
+
+    expect(await screen.findByText('Visitor permits: 2')).toBeOnTheScreen();
+    expect(screen.queryByText(/Future bookings/)).toBeNull();
+  });
+
+  test('the preview names the co-owner who takes over the tenants', async () => {
+    const { api } = await openAsStaff('/staff/units/unit-1');
+    api.administration.ownershipEffects.successorName = 'Dina Lotfy';
+
+    await pressButton('End ownership, Tarek Aziz');
+
+    expect(await screen.findByText(/^Passed to Dina Lotfy/)).toBeOnTheScreen();
+  });
+
+  test('the unit has no owner after the confirmation', async () => {
+    await openAsStaff('/staff/units/unit-1');
+    await pressButton('End ownership, Tarek Aziz');
+    await screen.findByText('What happens now');
+
+    await pressButton('End ownership');
+    await pressButton('End ownership');
+
+    expect(await screen.findByText('No owner in the app')).toBeOnTheScreen();
+  });
+});
+
 describe('import', () => {
   test('a file is checked in a dry run before it is imported', async () => {
     const { api } = await openAsStaff('/staff/units/import');

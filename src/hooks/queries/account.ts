@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
+  deleteAccount,
   fetchAccount,
   revokeOtherSessions,
   revokeSession,
@@ -8,6 +9,8 @@ import {
   updateAccount,
   verifySignInCode,
 } from '@/api/services/account';
+import { t } from '@/i18n';
+import { showSuccessToast } from '@/utils/toasts';
 
 import { useRuntime } from '../useRuntime';
 
@@ -53,5 +56,16 @@ export function useUpdateAccountMutation({ isSilent = false } = {}) {
     mutationFn: updateAccount,
     onSuccess: (account) => queryClient.setQueryData(ACCOUNT_KEY, account),
     meta: { hasOwnErrorUi: isSilent },
+  });
+}
+
+export function useDeleteAccountMutation() {
+  const { endSession } = useRuntime();
+  return useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => {
+      showSuccessToast(t('account.deletion.done'));
+      return endSession();
+    },
   });
 }

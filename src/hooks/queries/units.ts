@@ -1,6 +1,14 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { createUnit, fetchUnit, fetchUnits, importUnits } from '@/api/services/units';
+import {
+  createUnit,
+  endOwnership,
+  fetchOwnershipEffects,
+  fetchUnit,
+  fetchUnits,
+  importUnits,
+  type OwnershipKey,
+} from '@/api/services/units';
 import type { PickedDocument } from '@/services/documents';
 
 import { useDetailQuery, useListQuery, useWriteMutation } from './shared';
@@ -10,6 +18,17 @@ export const useUnitsQuery = (search: string) => useListQuery('units', { search 
 export const useUnitQuery = (id: string) => useDetailQuery('units', id, fetchUnit);
 
 export const useCreateUnitMutation = () => useWriteMutation(['units', 'registrations'], createUnit);
+
+/** Never served from the cache, because staff decide on these counts. */
+export function useOwnershipEffectsQuery(key: OwnershipKey) {
+  return useQuery({ queryKey: ['ownership-effects', key], queryFn: () => fetchOwnershipEffects(key), gcTime: 0 });
+}
+
+export const useEndOwnershipMutation = () =>
+  useWriteMutation(
+    ['units', 'users', 'registrations', 'maintenance-requests', 'bookings', 'listings', 'queue-counts'],
+    endOwnership,
+  );
 
 export function useImportDryRunMutation() {
   return useMutation({

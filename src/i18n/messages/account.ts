@@ -77,6 +77,34 @@ export const account = defineMessages(
       aboutText: 'Geeran means “neighbours”. It connects owners with the gate and the management of their compound.',
       privacy: 'Your records are kept on your compound’s own server. Geeran shows no ads and does not track you.',
     },
+    deletion: {
+      title: 'Delete account',
+      introTitle: 'This cannot be undone',
+      introMessage: 'To use Geeran again, you would sign up and wait for approval.',
+      employeeIntroMessage: 'To use Geeran again, management would have to create a new account for you.',
+      erased: 'What is erased',
+      kept: 'What the compound keeps',
+      consequences: {
+        profile: { title: 'Your profile', detail: 'Your name, phone and e-mail address. Every device is signed out.' },
+        passes: { title: 'Your passes', detail: 'My pass and your visitors’ permits stop working at once.' },
+        units: {
+          title: 'Your units',
+          detail:
+            'A co-owner takes over your tenants. Without one, tenants’ passes, bookings and unapproved requests end.',
+        },
+        content: { title: 'What you posted', detail: 'Listings, complaints, drafts and all your photos.' },
+        maintenance: {
+          title: 'Maintenance records',
+          detail: 'Unit, category, cost and dates, without your name, text or photos. Approved work goes ahead.',
+        },
+        gateLog: { title: 'Gate log', detail: 'The times of entries and exits, without your name.' },
+        work: { title: 'Your work', detail: 'Scans, replies and notes, without your name.' },
+      },
+      confirmTitle: 'Delete your account?',
+      confirmMessage: 'The account of {{email}} is deleted now, for good.',
+      confirm: 'Delete for good',
+      done: 'Your account has been deleted',
+    },
     roles: { owner: 'Owner', guard: 'Guard', staff: 'Staff' },
     errors: {
       wrong_sign_in_code: 'That code is not right. Check the latest e-mail.',
@@ -165,6 +193,33 @@ export const account = defineMessages(
       version: 'الإصدار',
       aboutText: 'يربط تطبيق جيران الملاك ببوابة الكمبوند وإدارته.',
       privacy: 'تُحفظ بياناتك على خادم الكمبوند نفسه. لا يعرض جيران إعلانات ولا يتتبعك.',
+    },
+    deletion: {
+      title: 'حذف الحساب',
+      introTitle: 'لا يمكن التراجع عن الحذف',
+      introMessage: 'لاستخدام جيران مرة أخرى، ستحتاج إلى التسجيل وانتظار الموافقة.',
+      employeeIntroMessage: 'لاستخدام جيران مرة أخرى، ستحتاج إلى حساب جديد من الإدارة.',
+      erased: 'ما يُمحى',
+      kept: 'ما يحتفظ به الكمبوند',
+      consequences: {
+        profile: { title: 'ملفك الشخصي', detail: 'اسمك وهاتفك وبريدك. يُسجَّل خروجك من كل الأجهزة.' },
+        passes: { title: 'تصاريحك', detail: 'يتوقف «تصريحي» وتصاريح زوارك فورًا.' },
+        units: {
+          title: 'وحداتك',
+          detail: 'ينتقل مستأجروك إلى المالك الشريك. إن لم يوجد، تُلغى تصاريحهم والحجوزات والطلبات غير المعتمدة.',
+        },
+        content: { title: 'ما نشرته', detail: 'الإعلانات والشكاوى والمسودات وكل صورك.' },
+        maintenance: {
+          title: 'سجلات الصيانة',
+          detail: 'الوحدة والنوع والتكلفة والتواريخ، دون اسمك أو نصوصك أو صورك. تستمر الأعمال المعتمدة.',
+        },
+        gateLog: { title: 'سجل البوابة', detail: 'أوقات الدخول والمغادرة، دون اسمك.' },
+        work: { title: 'عملك', detail: 'عمليات المسح والردود والملاحظات، دون اسمك.' },
+      },
+      confirmTitle: 'حذف حسابك؟',
+      confirmMessage: 'سيُحذف حساب {{email}} الآن نهائيًا.',
+      confirm: 'حذف نهائي',
+      done: 'تم حذف حسابك',
     },
     roles: { owner: 'مالك', guard: 'فرد أمن', staff: 'موظف إدارة' },
     errors: {

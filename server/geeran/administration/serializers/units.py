@@ -29,3 +29,19 @@ class ManagedUnitSerializer(UnitSerializer):
     contactPhone = serializers.CharField(source="contact_phone")
     owners = UnitOwnerSerializer(source="ownerships", many=True)
     tenants = UnitTenantSerializer(many=True)
+
+
+class OwnershipEffectsSerializer(Serializer):
+    """What ending an ownership would revoke, remove and cancel."""
+
+    ownerName = serializers.CharField(source="ownership.user.full_name")
+    unitLabel = serializers.CharField(source="ownership.unit.label")
+    successorName = serializers.CharField(
+        source="successor.full_name", allow_null=True, help_text="The remaining owner who takes over the tenants."
+    )
+    permitCount = serializers.IntegerField(source="permits.count")
+    listingCount = serializers.IntegerField(source="listings.count")
+    tenantCount = serializers.IntegerField(source="current_tenants.count")
+    bookingCount = serializers.IntegerField(source="bookings.count")
+    requestCount = serializers.IntegerField(source="requests.count")
+    hasContact = serializers.BooleanField(source="has_contact")

@@ -7,6 +7,7 @@ ROUTE_ACCESS = {
     "POST /auth/sign-out-others": APPROVED,
     "GET /me": SIGNED_IN,
     "PATCH /me": SIGNED_IN,
+    "DELETE /me": SIGNED_IN,
     "GET /users": STAFF,
     "POST /users": STAFF,
     "POST /users/{id}/disable": STAFF,
@@ -15,5 +16,7 @@ ROUTE_ACCESS = {
     "POST /units": STAFF,
     "POST /units/import": STAFF,
     "GET /units/{id}": STAFF,
+    "GET /units/{id}/owners/{userId}": STAFF,
+    "DELETE /units/{id}/owners/{userId}": STAFF,
     "GET /queue-counts": STAFF,
 }

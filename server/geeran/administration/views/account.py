@@ -13,6 +13,7 @@ from geeran.accounts.sessions import start_session
 from geeran.accounts.sign_in import issue_sign_in_code, verify_sign_in_code
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.administration.serializers.account import AccountSerializer, SignInSerializer, UpdateAccountSerializer
+from geeran.administration.services.deletion import delete_account
 from geeran.administration.services.users import revoke_other_sessions
 
 
@@ -38,7 +39,7 @@ class SignInViewSet(ApiViewSet[User]):
 
 class AccountViewSet(ApiViewSet[User]):
     serializer_class = AccountSerializer
-    roles = dict.fromkeys(["retrieve", "partial_update", "sign_out", "sign_out_others"], ALL_ROLES)
+    roles = dict.fromkeys(["retrieve", "partial_update", "destroy", "sign_out", "sign_out_others"], ALL_ROLES)
     unapproved_actions = roles.keys() - {"sign_out_others"}
 
     def retrieve(self, request: Request) -> Response:
@@ -48,6 +49,11 @@ class AccountViewSet(ApiViewSet[User]):
     def partial_update(self, request: Request) -> Response:
         update_profile(user=self.user, changes=self.validate_body(UpdateAccountSerializer))
         return self.build_response(self.user)
+
+    def destroy(self, request: Request) -> Response:
+        """Ends the caller's ownerships and erases their personal data."""
+        delete_account(user_id=self.user.id)
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(request=None, responses={204: None})
     def sign_out(self, request: Request) -> Response:

@@ -1,13 +1,9 @@
-import { AppText } from '@/components/AppText/AppText';
-import { Card } from '@/components/Card/Card';
-import { IconTile } from '@/components/IconTile/IconTile';
-import { Column, layoutStyles } from '@/components/Layout/Layout';
+import { IntroCard } from '@/components/IntroCard/IntroCard';
 import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
 import { Note } from '@/components/Note/Note';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { StatusChip } from '@/components/StatusChip/StatusChip';
 import { t } from '@/i18n';
-import { sizes } from '@/theme';
 
 const COLUMNS = [
   { name: 'building', icon: 'business', isRequired: true },
@@ -18,17 +14,12 @@ const COLUMNS = [
 
 export function ImportIntro() {
   return (
-    <Card contentStyle={layoutStyles.centered}>
-      <IconTile icon="cloud-upload" tone="violet" size={sizes.dialogIcon} isRound />
-      <Column gap="xs">
-        <AppText variant="section" role="heading" isCentered>
-          {t('administration.import.introTitle')}
-        </AppText>
-        <AppText tone="neutral" isCentered>
-          {t('administration.import.introMessage')}
-        </AppText>
-      </Column>
-    </Card>
+    <IntroCard
+      icon="cloud-upload"
+      tone="violet"
+      title={t('administration.import.introTitle')}
+      message={t('administration.import.introMessage')}
+    />
   );
 }
 

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ImportReport } from '@/api/services/units';
 import type { Schemas } from '@/api/types';
-import { AppText } from '@/components/AppText/AppText';
 import { Card } from '@/components/Card/Card';
-import { IconTile } from '@/components/IconTile/IconTile';
+import { ExplanationRow } from '@/components/ExplanationRow/ExplanationRow';
 import { LabelledValue } from '@/components/LabelledValue/LabelledValue';
-import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
+import { Column } from '@/components/Layout/Layout';
 import { CardRow, ListRow, RowGroup } from '@/components/ListRow/ListRow';
 import { Note } from '@/components/Note/Note';
 import { BandExtension } from '@/components/Screen/TitleBar';
@@ -77,21 +76,16 @@ function BadRowCard({ badRow }: { badRow: Schemas['BadRow'] }) {
   const { rowNumber, column, cause, value } = badRow;
 
   return (
-    <Card>
-      <Row style={layoutStyles.topAligned}>
-        <IconTile icon="alert-circle" tone="danger" />
-        <Column gap="xxs" isFlexible>
-          <AppText variant="row">
-            {joinDetails(
-              t('administration.import.row', { number: rowNumber }),
-              t(`administration.import.columns.${column}`),
-            )}
-          </AppText>
-          <AppText variant="caption" tone="neutral">
-            {t(`administration.import.causes.${cause}`, { value: isolateName(value) })}
-          </AppText>
-        </Column>
-      </Row>
+    <Card isFlush>
+      <ExplanationRow
+        icon="alert-circle"
+        tone="danger"
+        title={joinDetails(
+          t('administration.import.row', { number: rowNumber }),
+          t(`administration.import.columns.${column}`),
+        )}
+        detail={t(`administration.import.causes.${cause}`, { value: isolateName(value) })}
+      />
     </Card>
   );
 }

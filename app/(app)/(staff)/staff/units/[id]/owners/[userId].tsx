@@ -1,0 +1,1 @@
+export { EndOwnershipScreen as default } from '@/features/units/EndOwnershipScreen';
