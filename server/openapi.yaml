@@ -2091,6 +2091,22 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: me_destroy
+      description: Ends the caller's ownerships and erases their personal data.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /media:
     post:
       operationId: media_create
@@ -2938,6 +2954,70 @@ paths:
         schema:
           type: string
           maxLength: 100
+  /units/{id}/owners/{userId}:
+    get:
+      operationId: units_owners_retrieve
+      description: Previews what ending this ownership would do.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnershipEffects'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: units_owners_destroy
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /units/{id}:
     get:
       operationId: units_retrieve
@@ -4577,6 +4657,40 @@ components:
       - expiresInSeconds
       - payload
       - temporaryId
+    OwnershipEffects:
+      type: object
+      description: What ending an ownership would revoke, remove and cancel.
+      properties:
+        ownerName:
+          type: string
+        unitLabel:
+          type: string
+        successorName:
+          type: string
+          nullable: true
+          description: The remaining owner who takes over the tenants.
+        permitCount:
+          type: integer
+        listingCount:
+          type: integer
+        tenantCount:
+          type: integer
+        bookingCount:
+          type: integer
+        requestCount:
+          type: integer
+        hasContact:
+          type: boolean
+      required:
+      - bookingCount
+      - hasContact
+      - listingCount
+      - ownerName
+      - permitCount
+      - requestCount
+      - successorName
+      - tenantCount
+      - unitLabel
     PaginatedAnnouncementList:
       type: object
       required:
