@@ -1,3 +1,5 @@
 import type { CompoundMapComponent } from '@/services/CompoundMap';
+import { TileMap } from '@/services/map/TileMap';
 
-export const FakeCompoundMap: CompoundMapComponent = () => null;
+/** The browser has no MapKit, so it shows Android's view. */
+export const FakeCompoundMap: CompoundMapComponent = TileMap;
