@@ -54,6 +54,7 @@ captureScreen('staff-facility-form', {
   path: findFacilityPath('Aqua park', '/staff/facilities/{id}/edit'),
 });
 captureScreen('staff-facility-closure', {
+  isLoading: true,
   login: 'staff',
   path: schedulePath,
   async prepare(page, { facilities: { staff } }) {

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import type { Facility } from '@/api/services/facilities';
@@ -14,6 +14,8 @@ import { joinDetails } from '@/utils/text';
 import { isClosedOn } from './facilityDisplay';
 
 const DAY_COUNT = 14;
+/** The half day at the edge shows that the row scrolls. */
+const VISIBLE_DAY_COUNT = 6.5;
 
 interface DayPickerProps {
   facility: Facility;
@@ -24,6 +26,8 @@ interface DayPickerProps {
 
 export function DayPicker({ facility, value, onChange }: DayPickerProps) {
   const now = useCompoundNow();
+  const rowWidth = useWindowDimensions().width - 2 * spacing.lg - spacing.sm;
+  const minWidth = Math.max(sizes.touchTarget, rowWidth / VISIBLE_DAY_COUNT - spacing.xs);
   const days = Array.from({ length: DAY_COUNT }, (_, index) => now.add(index, 'day'));
 
   return (
@@ -43,7 +47,7 @@ export function DayPicker({ facility, value, onChange }: DayPickerProps) {
                 aria-checked={isSelected}
                 aria-label={joinDetails(formatWeekday(date), isClosed && t('facilities.availability.closed'))}
                 onPress={() => onChange(date)}
-                style={[styles.day, isSelected && styles.selected]}
+                style={[styles.day, { minWidth }, isSelected && styles.selected]}
               >
                 <Column gap="xxs" style={layoutStyles.centered}>
                   <AppText variant="caption" tone="neutral" color={color}>
@@ -69,7 +73,7 @@ export function DayPicker({ facility, value, onChange }: DayPickerProps) {
 
 const styles = StyleSheet.create({
   days: { padding: spacing.sm },
-  day: { minWidth: sizes.control, padding: spacing.sm, borderRadius: radius.tile },
+  day: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm, borderRadius: radius.tile },
   selected: { backgroundColor: brand.blue },
   closed: { textDecorationLine: 'line-through' },
 });
