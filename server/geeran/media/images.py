@@ -13,11 +13,13 @@ from geeran.media.reasons import MediaReason
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 MAX_PIXEL_COUNT = 16_000_000
 # Largest first, because each variant is scaled from the one before it.
-MAX_EDGE_BY_VARIANT = {PhotoVariant.FULL: 2048, PhotoVariant.THUMBNAIL: 480}
+MAX_EDGE_BY_VARIANT = {PhotoVariant.FULL: 1600, PhotoVariant.THUMBNAIL: 480}
 JPEG_QUALITY = 80
 
 # A decoded image takes up to 64 MB. One thread keeps one image in memory at a time, in one malloc arena.
 decoding_executor = ThreadPoolExecutor(max_workers=1)
+# glibc returns a freed block of this size to the system. It keeps Pillow's default 16 MB blocks in the process.
+Image.core.set_block_size(64 * 1024 * 1024)
 
 
 def decode_image(file: IO[bytes]) -> Image.Image:
@@ -26,11 +28,12 @@ def decode_image(file: IO[bytes]) -> Image.Image:
         image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise RefusalError(MediaReason.TOO_MANY_PIXELS, field="file")
-        if image.mode != "RGB":
+        if image.mode not in ("RGB", "RGBA"):
             image = image.convert("RGBA")
-        image.load()
         max_edge = MAX_EDGE_BY_VARIANT[PhotoVariant.FULL]
-        image.thumbnail((max_edge, max_edge))
+        # A reducing_gap of 1 lets a large JPEG decode at half its size, in a quarter of the memory.
+        image.thumbnail((max_edge, max_edge), reducing_gap=1)
+        image.load()
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise RefusalError(MediaReason.TOO_MANY_PIXELS, field="file") from error

@@ -46,7 +46,7 @@ def test_accepted_image_is_stored_as_jpeg(owner_client, image_format, mode):
     assert download_photo(owner_client, key).format == "JPEG"
 
 
-@pytest.mark.parametrize(("variant", "expected_size"), [("full", (2048, 1536)), ("thumbnail", (480, 360))])
+@pytest.mark.parametrize(("variant", "expected_size"), [("full", (1600, 1200)), ("thumbnail", (480, 360))])
 def test_variant_is_scaled_to_its_limit(owner_client, variant, expected_size):
     key = upload_photo(owner_client, encode_image((4000, 3000)))
 
