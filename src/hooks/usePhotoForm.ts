@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
 
@@ -26,6 +26,8 @@ export type UploadState = number | 'failed';
 export interface PhotoList extends Pick<UseFormReturn<PhotoValues>, 'control'> {
   uploadStates: Record<string, UploadState | undefined>;
   updatePhotos(update: (photos: FormPhoto[]) => FormPhoto[]): void;
+  /** Makes a submit wait for photos that are still being compressed. */
+  deferSubmit(addition: Promise<void>): Promise<void>;
 }
 
 interface PhotoFormOptions<Values extends PhotoValues> extends Omit<SubmitFormOptions<Values>, 'onSubmit'> {
@@ -47,6 +49,7 @@ export function usePhotoForm<Values extends PhotoValues>({
 }: PhotoFormOptions<Values>): SubmitForm<Values> & { photoList: PhotoList } {
   const photoService = useServices().photos;
   const [uploadStates, setUploadStates] = useState<PhotoList['uploadStates']>({});
+  const pendingAddition = useRef<Promise<void>>(undefined);
   const form = useSubmitForm<Values>({ ...options, onSubmit: uploadAndSubmit });
   // react-hook-form cannot resolve a field path of a generic type.
   const { control, getValues, setValue } = form as unknown as UseFormReturn<PhotoValues>;
@@ -97,5 +100,14 @@ export function usePhotoForm<Values extends PhotoValues>({
     deletePhotoFiles(photoService, photos);
   }
 
-  return { ...form, photoList: { control, uploadStates, updatePhotos } };
+  function deferSubmit(addition: Promise<void>): Promise<void> {
+    pendingAddition.current = addition;
+    return addition;
+  }
+
+  return {
+    ...form,
+    submit: () => void Promise.resolve(pendingAddition.current).then(form.submit),
+    photoList: { control, uploadStates, updatePhotos, deferSubmit },
+  };
 }

@@ -76,7 +76,7 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ photoList, label, hint, maxCount }: PhotoFieldProps) {
-  const { control, uploadStates, updatePhotos } = photoList;
+  const { control, uploadStates, updatePhotos, deferSubmit } = photoList;
   const photoService = useServices().photos;
   const { field, fieldState } = useController({ control, name: 'photos' });
   const { isSubmitting } = useFormState({ control });
@@ -87,16 +87,20 @@ export function PhotoField({ photoList, label, hint, maxCount }: PhotoFieldProps
   const hasFailure = field.value.some((photo) => getUploadState(photo) === 'failed');
   const showAddFailure = () => showErrorToast(t('photos.addFailed'));
 
-  async function addPhotos(sourceUris: string[]) {
-    if (sourceUris.length === 0) return;
-    setIsChoosing(false);
-    setIsAdding(true);
+  async function savePhotos(sourceUris: string[]) {
     // Not every Android picker enforces the limit. One photo is decoded at a time, to bound the memory.
     for (const sourceUri of sourceUris.slice(0, freeCount)) {
       await photoService
         .savePhoto(sourceUri)
         .then((fileName) => updatePhotos((photos) => [...photos, { fileName }]), showAddFailure);
     }
+  }
+
+  async function addPhotos(sourceUris: string[]) {
+    if (sourceUris.length === 0) return;
+    setIsChoosing(false);
+    setIsAdding(true);
+    await deferSubmit(savePhotos(sourceUris));
     setIsAdding(false);
   }
 

@@ -15,6 +15,8 @@ interface SummaryCardProps {
   icon: IconName;
   tone: Tone;
   title: string;
+  /** For staff: whose record it is. */
+  author?: string;
   details: string;
   /** The start of what the user wrote. */
   text: string;
@@ -29,7 +31,7 @@ interface SummaryCardProps {
 
 /** The list row of a record that a user wrote, with its first photo as a thumbnail. */
 export function SummaryCard(props: SummaryCardProps) {
-  const { icon, tone, title, details, text, photoKey, chip, remark, action, onPress } = props;
+  const { icon, tone, title, author, details, text, photoKey, chip, remark, action, onPress } = props;
 
   return (
     <Card isFlush>
@@ -41,6 +43,11 @@ export function SummaryCard(props: SummaryCardProps) {
               <AppText variant="row" numberOfLines={2}>
                 {title}
               </AppText>
+              {author ? (
+                <AppText variant="captionStrong" numberOfLines={1}>
+                  {author}
+                </AppText>
+              ) : null}
               <AppText variant="caption" tone="neutral" numberOfLines={2}>
                 {details}
               </AppText>

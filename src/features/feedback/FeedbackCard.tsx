@@ -10,13 +10,12 @@ import { getStatusChip, TYPE_ICONS } from './appearance';
 
 interface FeedbackCardProps {
   feedback: Feedback;
-  /** Precedes the feedback's age. */
-  details: string;
+  author?: string;
   onPress(): void;
 }
 
 /** Previews the latest message of the thread. */
-export function FeedbackCard({ feedback, details, onPress }: FeedbackCardProps) {
+export function FeedbackCard({ feedback, author, onPress }: FeedbackCardProps) {
   const now = useCompoundNow();
   const { type, subject, body, replies, photoKey, status, createdAt } = feedback;
 
@@ -24,7 +23,8 @@ export function FeedbackCard({ feedback, details, onPress }: FeedbackCardProps) 
     <SummaryCard
       {...TYPE_ICONS[type]}
       title={subject}
-      details={joinDetails(details, formatAge(createdAt, now))}
+      author={author}
+      details={joinDetails(t(`feedback.types.${type}`), formatAge(createdAt, now))}
       text={replies.at(-1)?.text ?? body}
       photoKey={photoKey}
       chip={<StatusChip {...getStatusChip(status)} />}

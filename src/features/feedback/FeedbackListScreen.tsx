@@ -19,11 +19,7 @@ export function FeedbackListScreen() {
         query={query}
         empty={{ icon: 'chatbubbles', title: t('feedback.emptyTitle'), message: t('feedback.emptyMessage'), action }}
         renderRow={(feedback) => (
-          <FeedbackCard
-            feedback={feedback}
-            details={t(`feedback.types.${feedback.type}`)}
-            onPress={() => router.push(`/feedback/${feedback.id}`)}
-          />
+          <FeedbackCard feedback={feedback} onPress={() => router.push(`/feedback/${feedback.id}`)} />
         )}
       />
     </ListScreen>

@@ -42,7 +42,7 @@ export function FeedbackQueue() {
       renderRow={(feedback) => (
         <FeedbackCard
           feedback={feedback}
-          details={joinDetails(...feedback.unitLabels.slice(0, 1).map(isolateLtr), isolateName(feedback.ownerName))}
+          author={joinDetails(...feedback.unitLabels.slice(0, 1).map(isolateLtr), isolateName(feedback.ownerName))}
           onPress={() => router.push(`/staff/feedback/${feedback.id}`)}
         />
       )}

@@ -6,20 +6,18 @@ import { SummaryCard } from '@/components/SummaryCard/SummaryCard';
 import { useCompoundNow } from '@/hooks/useClock';
 import { t } from '@/i18n';
 import { formatAge } from '@/utils/compoundTime';
-import { joinDetails } from '@/utils/text';
 
 import { CATEGORY_ICONS } from './categories';
 import { formatDueCost, getStatusChip } from './statuses';
 
 interface RequestCardProps {
   request: MaintenanceRequest;
-  /** Precedes the request's age. */
-  details?: string;
+  author?: string;
   action?: ReactNode;
   onPress(): void;
 }
 
-export function RequestCard({ request, details, ...cardProps }: RequestCardProps) {
+export function RequestCard({ request, ...cardProps }: RequestCardProps) {
   const now = useCompoundNow();
 
   return (
@@ -27,7 +25,7 @@ export function RequestCard({ request, details, ...cardProps }: RequestCardProps
       {...cardProps}
       {...CATEGORY_ICONS[request.category]}
       title={t(`maintenance.categories.${request.category}`)}
-      details={joinDetails(details, formatAge(request.createdAt, now))}
+      details={formatAge(request.createdAt, now)}
       text={request.description}
       photoKey={request.photoKeys[0]}
       chip={<StatusChip {...getStatusChip(request.status)} />}

@@ -1,4 +1,11 @@
-import { chooseOption, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  chooseOption,
+  createTestApp,
+  pressButton,
+  screen,
+  typeText,
+} from '../../../dev/testing/renderApp';
 
 const DESCRIPTION = 'The kitchen sink leaks.';
 const CREATE_ROUTE = 'POST /maintenance-requests';
@@ -120,6 +127,17 @@ test('a sent request leaves no draft and no photo file', async () => {
 
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
   expect(app.services.photos.fileNames.size).toBe(0);
+});
+
+test('Submit waits for a photo that is still being compressed', async () => {
+  const { api, services } = await fillForm();
+  services.photos.savePhoto.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 2_000, 'slow.jpg')));
+  await addLibraryPhoto();
+
+  await pressButton('Submit');
+  await advanceTime(2_000);
+
+  expect(api.maintenance.requests[0]!.photoKeys).toHaveLength(1);
 });
 
 test('removing a photo deletes its file', async () => {

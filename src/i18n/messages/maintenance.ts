@@ -51,7 +51,7 @@ export const maintenance = defineMessages(
       upcoming: 'Still to come: {{label}}',
       notes: 'Notes from management',
       yourRequest: 'Your request',
-      visit: 'Preferred visit to {{unit}}: {{day}}',
+      visit: 'Unit {{unit}}\nPreferred visit: {{day}}',
       erased: 'The details were erased with the account that sent them.',
     },
     reject: {
@@ -156,7 +156,7 @@ export const maintenance = defineMessages(
       upcoming: 'خطوة قادمة: {{label}}',
       notes: 'ملاحظات الإدارة',
       yourRequest: 'طلبك',
-      visit: 'الموعد المفضّل لزيارة {{unit}}: {{day}}',
+      visit: 'الوحدة {{unit}}\nموعد الزيارة المفضّل: {{day}}',
       erased: 'حُذفت التفاصيل مع الحساب الذي أرسلها.',
     },
     reject: {

@@ -23,7 +23,7 @@ function QueueCard({ request, onAction }: { request: MaintenanceRequest; onActio
   return (
     <RequestCard
       request={request}
-      details={joinDetails(isolateLtr(request.unitLabel), isolateName(ownerName))}
+      author={joinDetails(isolateLtr(request.unitLabel), isolateName(ownerName))}
       action={
         action && <Button isCompact label={t(`maintenance.staff.${action}.label`)} onPress={() => onAction(action)} />
       }
