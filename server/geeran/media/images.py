@@ -19,7 +19,7 @@ JPEG_QUALITY = 80
 # A decoded image takes up to 64 MB. One thread keeps one image in memory at a time, in one malloc arena.
 decoding_executor = ThreadPoolExecutor(max_workers=1)
 # glibc returns a freed block of this size to the system. It keeps Pillow's default 16 MB blocks in the process.
-Image.core.set_block_size(64 * 1024 * 1024)
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 
 
 def decode_image(file: IO[bytes]) -> Image.Image:
