@@ -44,7 +44,7 @@ export function SummaryCard(props: SummaryCardProps) {
                 {title}
               </AppText>
               {author ? (
-                <AppText variant="captionStrong" numberOfLines={1}>
+                <AppText variant="captionStrong" numberOfLines={2}>
                   {author}
                 </AppText>
               ) : null}
