@@ -298,7 +298,7 @@ paths:
         name: slotStart
         schema:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       - in: query
         name: status
         schema:
@@ -741,7 +741,7 @@ paths:
         name: closeTime
         schema:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       - in: query
         name: endDate
         schema:
@@ -757,7 +757,7 @@ paths:
         name: openTime
         schema:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       - in: query
         name: slotMinutes
         schema:
@@ -3398,7 +3398,7 @@ components:
           format: date
         slotStart:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         guests:
           type: integer
           maximum: 10000
@@ -3521,7 +3521,7 @@ components:
           format: date
         slotStart:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         guests:
           type: integer
           maximum: 10000
@@ -3602,11 +3602,11 @@ components:
           minimum: 15
         openTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         closeTime:
           type: string
-          format: time
           description: At or before openTime, it means the next day.
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         active:
           type: boolean
       required:
@@ -3957,11 +3957,11 @@ components:
           minimum: 15
         openTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         closeTime:
           type: string
-          format: time
           description: At or before openTime, it means the next day.
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         active:
           type: boolean
         id:
@@ -5009,11 +5009,11 @@ components:
           minimum: 15
         openTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         closeTime:
           type: string
-          format: time
           description: At or before openTime, it means the next day.
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         active:
           type: boolean
         confirmedCancellationCount:
@@ -5399,7 +5399,7 @@ components:
       properties:
         slotStart:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         startsAt:
           type: string
           format: date-time

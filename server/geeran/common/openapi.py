@@ -27,6 +27,15 @@ def build_error_schema() -> dict[str, Any]:
     }
 
 
+def declare_clock_times(node: Any) -> None:
+    """OpenAPI's time format needs seconds and an offset. This API's times are HH:MM in compound time."""
+    if isinstance(node, dict) and node.get("format") == "time":
+        del node["format"]
+        node["pattern"] = "^([01][0-9]|2[0-3]):[0-5][0-9]$"
+    for child in node.values() if isinstance(node, dict) else node if isinstance(node, list) else ():
+        declare_clock_times(child)
+
+
 def add_shared_conventions(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
     """Declare the error body on every operation, and the idempotency header on every create."""
     result["components"]["schemas"]["Error"] = build_error_schema()
@@ -35,4 +44,5 @@ def add_shared_conventions(result: dict[str, Any], **kwargs: Any) -> dict[str, A
             operation["responses"]["default"] = ERROR_RESPONSE
             if "201" in operation["responses"]:
                 operation.setdefault("parameters", []).append(IDEMPOTENCY_PARAMETER)
+    declare_clock_times(result)
     return result
