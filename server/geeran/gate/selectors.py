@@ -28,8 +28,11 @@ def filter_gate_events(
         events = events.filter(unit_id=unit_id)
     if guard_id:
         events = events.filter(guard_id=guard_id)
-    if result:
-        events = events.filter(reason__isnull=result == ScanResult.OK)
+    if result == ScanResult.OK:
+        events = events.filter(reason=None)
+    if result == ScanResult.DENIED:
+        # Every single-entry visitor leaves on a pass that scans red, and is not turned away.
+        events = events.filter(reason__isnull=False, direction=None)
     return events.order_by("-created_at")
 
 

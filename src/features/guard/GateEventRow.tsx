@@ -19,19 +19,18 @@ export function formatHolderName({ holderName, holderKind }: GateEvent): string 
 
 export function GateEventRow({ event, time, onPress }: { event: GateEvent; time: string; onPress?(): void }) {
   const { icon, tone, label } = getOutcome(event);
-  const subtitle = joinDetails(
-    time,
+  const holder = joinDetails(
     event.holderKind && t(`guard.kinds.${event.holderKind}`),
     event.unitLabel && isolateLtr(event.unitLabel),
-    event.method !== 'qr' && t(`guard.log.${event.method}`),
   );
+  const timing = joinDetails(time, event.method !== 'qr' && t(`guard.log.${event.method}`));
 
   return (
     <CardRow
       icon={icon}
       tone={tone}
       title={formatHolderName(event)}
-      subtitle={subtitle}
+      subtitle={holder ? `${holder}\n${timing}` : timing}
       trailing={<StatusChip tone={tone} label={label} />}
       onPress={onPress}
     />

@@ -76,7 +76,7 @@ export const guard = defineMessages(
       export: 'Export',
       exportFailed: 'Could not export the log. Check your connection and try again.',
       time: 'Time',
-      method: 'Checked by',
+      method: 'Method',
       methods: { qr: 'QR code', typed: 'Typed pass ID', manual: 'Manual entry' },
       deletedAccount: 'Deleted account',
       passEnd: 'Pass ends',
@@ -160,7 +160,7 @@ export const guard = defineMessages(
       title: 'دخول يدوي',
       name: 'اسم الزائر',
       reason: 'سبب الزيارة',
-      reasonHint: 'توصيل، سائق، فني…',
+      reasonHint: 'توصيل أو سائق أو فني',
       note: 'يُسجَّل باسمك، ويصل إشعار إلى ملاك الوحدة.',
     },
     records: {
@@ -208,7 +208,7 @@ export const guard = defineMessages(
       emptyMessage: 'يظهر هنا كل زائر بتصريح من دخوله حتى مغادرته.',
       entered: 'الدخول {{age}}',
       ended: 'انتهى التصريح {{age}}',
-      overstay: 'تجاوز المدة',
+      overstay: 'متأخر',
       present: 'بالداخل',
     },
     errors: {

@@ -61,6 +61,13 @@ def test_each_filter_narrows_the_log(staff_client, guard, parameter):
     assert list_names(staff_client, **{parameter: query[parameter]}) == ["أحمد"]
 
 
+def test_exit_on_a_used_permit_is_not_listed_as_denied(staff_client, guard_client, permit):
+    pass_gate(guard_client, permit)
+    pass_gate(guard_client, permit, "out")
+
+    assert list_names(staff_client, result="denied") == []
+
+
 def test_guard_cannot_ask_for_earlier_days(guard_client, guard):
     create_event(guard, "Karim Fathy", created_at=datetime.fromisoformat("2020-01-05T12:00Z"))
 
