@@ -15,7 +15,7 @@ import { t } from '@/i18n';
 import type { PermissionState } from '@/services/scanner';
 import { brand, radius, spacing } from '@/theme';
 
-const FRAME_SIZE = 220;
+const FRAME_SIZE = 190;
 const FRAME_CORNERS = 'M2 24V12Q2 2 12 2H24M76 2H88Q98 2 98 12V24M98 76V88Q98 98 88 98H76M24 98H12Q2 98 2 88V76';
 
 /** Read again on returning to the app, because the guard may have been to Settings. */
