@@ -37,7 +37,7 @@ export function listServerCommands({ host, apiPort, socketPort }: ServerOptions)
     { name: 'api', command: `gunicorn config.wsgi --bind ${host}:${apiPort} --threads 4 --reload --log-level error` },
     {
       name: 'socket',
-      command: `uvicorn config.asgi:application --host ${host} --port ${socketPort} --lifespan off --log-level warning`,
+      command: `uvicorn config.asgi:application --host ${host} --port ${socketPort} --lifespan off --timeout-graceful-shutdown 2 --log-level warning`,
     },
     { name: 'worker', command: 'celery --app config --quiet worker --pool solo --without-mingle --without-gossip' },
     { name: 'beat', command: 'celery --app config --quiet beat --scheduler celery.beat:Scheduler' },

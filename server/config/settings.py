@@ -8,6 +8,8 @@ from zoneinfo import ZoneInfo
 import django_stubs_ext
 import environ
 
+from geeran.common.log_filters import redact_pass_ids
+
 django_stubs_ext.monkeypatch()
 
 env = environ.Env()
@@ -138,6 +140,6 @@ LOGGING = {
     "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # Refusals are routine, and their paths can hold a pass ID.
-    "loggers": {"django.request": {"level": "ERROR"}},
+    # Refusals are routine.
+    "loggers": {"django.request": {"level": "ERROR", "filters": [redact_pass_ids]}},
 }

@@ -46,11 +46,12 @@ def build_database_url(name: str) -> str:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of an empty database."""
+def create_temporary_database(template: str = "template0") -> Iterator[str]:
+    """Yield the URL of a copy of the database `template`, which by default is empty."""
     name = f"geeran_stack_{secrets.token_hex(6)}"
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as cluster:
-        cluster.execute(sql.SQL("CREATE DATABASE {} ENCODING UTF8 TEMPLATE template0").format(sql.Identifier(name)))
+        statement = sql.SQL("CREATE DATABASE {} ENCODING UTF8 TEMPLATE {}")
+        cluster.execute(statement.format(sql.Identifier(name), sql.Identifier(template)))
         try:
             yield build_database_url(name)
         finally:

@@ -10,6 +10,8 @@ import pytest
 from geeran.media.tests.support import encode_image
 from tests.stack import SERVER_DIRECTORY, Stack, prepare_stack, start_stack
 
+pytestmark = pytest.mark.xdist_group("deployment")
+
 GUIDE = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text()
 UNIT_LIST = "Building;Unit number;Owner name;Phone\nB12;4;Mona Adel;1005550101\nB12;5;;\n"
 

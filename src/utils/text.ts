@@ -1,6 +1,7 @@
 import { isRtl, t } from '@/i18n';
 
 const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
+const ARABIC_LETTER = /[\u0600-\u06ff]/;
 const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const EGYPTIAN_MOBILE = /^\+20(1\d{2})(\d{3})(\d{4})$/;
 
@@ -22,12 +23,12 @@ export function extractDigits(text: string): string {
 
 /** Keeps the groups of a number, phone or unit label in order inside right-to-left text. */
 export function isolateLtr(text: string): string {
-  return isRtl() ? `\u2066${text}\u2069` : text;
+  return isRtl() || ARABIC_LETTER.test(text) ? `\u2066${text}\u2069` : text;
 }
 
 /** Keeps a name in either script from reordering the text around it. */
 export function isolateName(text: string): string {
-  return isRtl() ? `\u2068${text}\u2069` : text;
+  return isRtl() || ARABIC_LETTER.test(text) ? `\u2068${text}\u2069` : text;
 }
 
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
@@ -54,6 +55,6 @@ export function getFirstName(fullName: string): string {
 /** Arabic letters would join into a word, so an Arabic name gives one initial. */
 export function getInitials(fullName: string): string {
   const initials = fullName.split(' ').map((word) => [...word][0] ?? '');
-  const initialCount = /[\u0600-\u06ff]/.test(fullName) ? 1 : 2;
+  const initialCount = ARABIC_LETTER.test(fullName) ? 1 : 2;
   return initials.slice(0, initialCount).join('').toUpperCase();
 }

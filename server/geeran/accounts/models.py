@@ -1,10 +1,9 @@
 from django.contrib.auth.base_user import AbstractBaseUser
-from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.utils import timezone
 
 from geeran.common.models import Record
-from geeran.common.search import SearchKey
+from geeran.common.search import build_search_index
 
 USER_SEARCH_FIELDS = ["full_name", "phone", "email"]
 
@@ -44,7 +43,7 @@ class User(Record, AbstractBaseUser):
     class Meta:
         indexes = [
             models.Index(fields=["full_name"], name="user_by_name"),
-            GinIndex(*(OpClass(SearchKey(name), "gin_trgm_ops") for name in USER_SEARCH_FIELDS), name="user_search"),
+            build_search_index("user_search", *USER_SEARCH_FIELDS),
         ]
 
     @property

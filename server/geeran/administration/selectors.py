@@ -1,6 +1,6 @@
 """The staff's view of people and units."""
 
-from django.db.models import Prefetch, Q, QuerySet
+from django.db.models import Prefetch, QuerySet
 
 from geeran.accounts.models import User
 from geeran.common.compound_time import get_compound_today
@@ -32,4 +32,4 @@ def search_units(text: str) -> QuerySet[Unit]:
         return list_units()
     matching_units = filter_by_search(Unit.objects.all(), text, "building", "number", "contact_name")
     matching_ownerships = filter_by_search(Ownership.objects.all(), text, "user__full_name")
-    return list_units().filter(Q(id__in=matching_units) | Q(id__in=matching_ownerships.values("unit_id")))
+    return list_units().filter(id__in=matching_units.values("id").union(matching_ownerships.values("unit_id")))

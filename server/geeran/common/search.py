@@ -1,8 +1,11 @@
 """Search that ignores case, digit script and Arabic letter variants."""
 
-from typing import TypeVar
+from collections.abc import Iterable
+from typing import TypeVar, cast
 
-from django.db.models import CharField, Func, Model, Q, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.db.models import BooleanField, CharField, Func, Model, Q, QuerySet
 from django.db.models.functions import Lower
 from django.db.models.lookups import Contains
 
@@ -26,13 +29,39 @@ class SearchKey(Func):
         super().__init__(Lower(field_name))
 
 
+class EqualsAny(Func):
+    """`column = ANY(array)`. Unlike a join or IN (subquery), it can use an index as one branch of an OR."""
+
+    template = "%(expressions)s)"
+    arg_joiner = " = ANY("
+    output_field = BooleanField()
+
+
 def split_search_words(text: str) -> list[str]:
     return normalize_digits(text).lower().translate(FOLDING_TABLE).replace("·", " ").replace("-", " ").split()
 
 
-def filter_by_search(queryset: QuerySet[ModelT], text: str, *field_names: str) -> QuerySet[ModelT]:
-    """Keep the rows in which each word of `text` occurs in one of `field_names`."""
+def build_word_match(word: str, field_names: Iterable[str]) -> Q:
+    return Q(*(Contains(SearchKey(field_name), word) for field_name in field_names), _connector=Q.OR)
+
+
+def filter_by_search(
+    queryset: QuerySet[ModelT], text: str, *field_names: str, **related_field_names: list[str]
+) -> QuerySet[ModelT]:
+    """Keep the rows in which each word of `text` occurs in one of `field_names`.
+
+    A keyword names a foreign key and the fields of its row that also count, such as owner=["full_name"].
+    """
     for word in split_search_words(text):
-        matches = [Contains(SearchKey(field_name), word) for field_name in field_names]
-        queryset = queryset.filter(Q(*matches, _connector=Q.OR))
+        match = build_word_match(word, field_names)
+        for relation, names in related_field_names.items():
+            related_model = cast("type[Model]", queryset.model._meta.get_field(relation).related_model)
+            related_ids = related_model._default_manager.filter(build_word_match(word, names)).values("pk")
+            match |= Q(EqualsAny(relation, ArraySubquery(related_ids)))
+        queryset = queryset.filter(match)
     return queryset
+
+
+def build_search_index(name: str, *field_names: str) -> GinIndex:
+    """A trigram index, which serves words of three characters or more."""
+    return GinIndex(*(OpClass(SearchKey(field_name), "gin_trgm_ops") for field_name in field_names), name=name)

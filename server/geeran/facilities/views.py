@@ -27,7 +27,8 @@ class FacilityViewSet(ApiViewSet[Facility]):
     }
 
     def get_queryset(self) -> QuerySet[Facility]:
-        facilities = selectors.list_facilities()
+        # Slots look up the closures of their own date.
+        facilities = Facility.objects.all() if self.action == "slots" else selectors.list_facilities()
         return facilities if self.user.role == Role.STAFF else facilities.filter(active=True)
 
     def list(self, request: Request) -> Response:

@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
+from geeran.common.search import build_search_index
 
 
 class FeedbackType(models.TextChoices):
@@ -32,6 +33,7 @@ class Feedback(Record):
             models.Index(fields=["owner", "-created_at"], name="feedback_by_owner"),
             models.Index(fields=["status", "created_at"], name="feedback_by_status"),
             models.Index(fields=["created_at"], name="feedback_by_age"),
+            build_search_index("feedback_search", "subject"),
         ]
 
 

@@ -1,12 +1,11 @@
 from datetime import datetime
 
-from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.utils import timezone
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
-from geeran.common.search import SearchKey
+from geeran.common.search import build_search_index
 from geeran.units.models import Unit
 
 
@@ -135,7 +134,7 @@ class GateEvent(Record):
             models.Index(fields=["-created_at"], name="gate_event_by_time"),
             models.Index(fields=["guard", "-created_at"], name="gate_event_by_guard"),
             models.Index(fields=["unit", "-created_at"], name="gate_event_by_unit"),
-            GinIndex(OpClass(SearchKey("holder_name"), "gin_trgm_ops"), name="gate_event_search"),
+            build_search_index("gate_event_search", "holder_name"),
         ]
 
     @property

@@ -1,11 +1,11 @@
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.utils import timezone
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
-from geeran.common.search import SearchKey
+from geeran.common.search import build_search_index
 from geeran.units.models import Unit
 
 
@@ -52,7 +52,7 @@ class MaintenanceRequest(Record):
             models.Index(fields=["created_at"], name="maintenance_by_age"),
             models.Index(fields=["created_at"], condition=models.Q(status__in=OPEN_STATUSES), name="maintenance_queue"),
             GinIndex(fields=["photo_keys"], name="maintenance_by_photo"),
-            GinIndex(OpClass(SearchKey("description"), name="gin_trgm_ops"), name="maintenance_search"),
+            build_search_index("maintenance_search", "description"),
         ]
 
 

@@ -1,24 +1,12 @@
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import BooleanField, F, Func, Prefetch, Q, QuerySet
-from django.db.models.lookups import Contains
+from django.db.models import F, Prefetch, QuerySet
 
 from geeran.accounts.models import Role, User
-from geeran.common.search import SearchKey, filter_by_search, split_search_words
 from geeran.maintenance.models import MaintenanceRequest, MaintenanceStatus, StaffNote, StatusChange
-from geeran.units.models import Unit
 from geeran.units.selectors import filter_by_owner
 
 STATUSES_WAITING_FOR_STAFF = [MaintenanceStatus.SUBMITTED, MaintenanceStatus.ASSIGNED, MaintenanceStatus.APPROVED]
-
-
-class EqualsAny(Func):
-    """`column = ANY(array)`. Unlike a join or IN (subquery), it can use an index as one branch of an OR."""
-
-    template = "%(expressions)s)"
-    arg_joiner = " = ANY("
-    output_field = BooleanField()
 
 
 def list_visible_requests(user: User) -> QuerySet[MaintenanceRequest]:
@@ -33,19 +21,6 @@ def load_details(requests: QuerySet[MaintenanceRequest]) -> QuerySet[Maintenance
         Prefetch("timeline", StatusChange.objects.select_related("actor").order_by("created_at")),
         Prefetch("staff_notes", StaffNote.objects.select_related("author").order_by("created_at")),
     )
-
-
-def search_requests(requests: QuerySet[MaintenanceRequest], text: str) -> QuerySet[MaintenanceRequest]:
-    """Keep the requests in which each word of `text` matches the description, the unit or the owner."""
-    for word in split_search_words(text):
-        units = filter_by_search(Unit.objects.all(), word, "building", "number")
-        owners = filter_by_search(User.objects.all(), word, "full_name", "phone")
-        requests = requests.filter(
-            Q(Contains(SearchKey("description"), word))
-            | Q(EqualsAny("unit_id", ArraySubquery(units.values("id"))))
-            | Q(EqualsAny("owner_id", ArraySubquery(owners.values("id"))))
-        )
-    return requests
 
 
 def list_follower_ids(request: MaintenanceRequest) -> list[UUID]:

@@ -12,6 +12,7 @@ from rest_framework.response import Response
 from geeran.accounts.models import Role
 from geeran.accounts.permissions import OWNERS, STAFF
 from geeran.accounts.viewsets import ApiViewSet
+from geeran.common.search import filter_by_search
 from geeran.maintenance import selectors, serializers, services
 from geeran.maintenance.models import OPEN_STATUSES, MaintenanceRequest
 
@@ -39,7 +40,13 @@ class MaintenanceRequestViewSet(ApiViewSet[MaintenanceRequest]):
     def list(self, request: Request) -> Response:
         """Staff get a queue, oldest first, unless they filter by a final status. Any other list is newest first."""
         query = self.validate_query(serializers.MaintenanceQuerySerializer)
-        requests = selectors.search_requests(self.get_queryset(), query["search"])
+        requests = filter_by_search(
+            self.get_queryset(),
+            query["search"],
+            "description",
+            unit=["building", "number"],
+            owner=["full_name", "phone"],
+        )
         status = query.get("status")
         if status:
             requests = requests.filter(status__in=OPEN_STATUSES if status == "open" else [status])

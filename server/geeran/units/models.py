@@ -2,6 +2,7 @@ from django.db import models
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
+from geeran.common.search import build_search_index
 
 
 def format_unit_label(building: str, number: str) -> str:
@@ -29,7 +30,10 @@ class Unit(Record):
     contact_phone = models.TextField(default="")
 
     class Meta:
-        indexes = [models.Index(AddressSortKey("building", "number"), name="unit_by_address")]
+        indexes = [
+            models.Index(AddressSortKey("building", "number"), name="unit_by_address"),
+            build_search_index("unit_search", "building", "number", "contact_name"),
+        ]
         constraints = [models.UniqueConstraint(fields=["building", "number"], name="unit_address_unique")]
 
     @property

@@ -14,6 +14,8 @@ from geeran.gate.tests.support import build_permit_body
 from tests.faults.proxy import create_database_proxy, create_redis_proxy
 from tests.stack import wait_until
 
+pytestmark = pytest.mark.xdist_group("faults")
+
 OWNER_COUNT = 250
 CREATE_OWNERS = f"""
 from geeran.accounts.models import Session, User
