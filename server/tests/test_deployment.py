@@ -36,7 +36,7 @@ def run_documented_commands(stack, heading, working_directory):
     subprocess.run(["sh", "-eu", "-c", script], cwd=working_directory, env=stack.environment, check=True)
 
 
-def pass_gate(stack, guard_token, permit):
+def scan_and_record(stack, guard_token, permit):
     scan = call_api(stack, guard_token, "POST /scans", {"payload": permit["payload"]}).json()
     return call_api(stack, guard_token, f"POST /scans/{scan['id']}/record", {"direction": "in"}).json()
 
@@ -59,7 +59,7 @@ def set_up_compound(stack):
     visit = {"unitId": unit["id"], "holderName": "Karim Fathy", "relation": "guest", "partySize": 2, "multiEntry": True}
     window = {"validFrom": now.isoformat(), "validTo": (now + timedelta(hours=4)).isoformat()}
     permit = call_api(stack, owner, "POST /passes", visit | window).json()
-    pass_gate(stack, guard, permit)
+    scan_and_record(stack, guard, permit)
 
     photo_key = call_api(stack, owner, "POST /media", files={"file": ("sink.jpg", encode_image())}).json()["key"]
     request = {"unitId": unit["id"], "category": "plumbing", "description": "The sink leaks.", "photoKeys": [photo_key]}
@@ -130,4 +130,4 @@ def test_restored_backup_has_the_same_photos(compound, restored_stack):
 
 
 def test_pass_from_before_the_backup_still_opens_the_gate(compound, restored_stack):
-    assert pass_gate(restored_stack, compound.tokens["guard"], compound.permit)["result"] == "ok"
+    assert scan_and_record(restored_stack, compound.tokens["guard"], compound.permit)["result"] == "ok"

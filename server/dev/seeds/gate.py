@@ -28,7 +28,7 @@ def invite_visitor(issuer: User, name: str, *, party_size: int = 1, relation: Re
     )
 
 
-def pass_gate(guard: User, permit: GatePass, *directions: Direction) -> None:
+def scan_and_record(guard: User, permit: GatePass, *directions: Direction) -> None:
     assert permit.valid_to is not None
     for direction in directions:
         event = scan_payload(guard=guard, payload=build_payload(permit, permit.valid_to))
@@ -44,11 +44,11 @@ def move_to_yesterday(permit: GatePass) -> None:
 
 def seed_gate(people: SamplePeople) -> None:
     finished_visit = invite_visitor(people.owner, "Salma Nour")
-    pass_gate(people.guard, finished_visit, Direction.IN, Direction.OUT)
+    scan_and_record(people.guard, finished_visit, Direction.IN, Direction.OUT)
     move_to_yesterday(finished_visit)
 
     overstay = invite_visitor(people.neighbours[1], "Hossam Badr")
-    pass_gate(people.guard, overstay, Direction.IN)
+    scan_and_record(people.guard, overstay, Direction.IN)
     move_to_yesterday(overstay)
 
     revoked_permit = invite_visitor(people.owner, "Furniture delivery", party_size=2)
@@ -56,7 +56,7 @@ def seed_gate(people: SamplePeople) -> None:
     scan_typed_id(guard=people.guard, typed_id=revoked_permit.id)
 
     relative = invite_visitor(people.neighbours[0], "أحمد مصطفى", party_size=4, relation=Relation.RELATIVE)
-    pass_gate(people.guard, relative, Direction.IN, Direction.OUT, Direction.IN)
+    scan_and_record(people.guard, relative, Direction.IN, Direction.OUT, Direction.IN)
     invite_visitor(people.owner, "Karim Fathy", party_size=2)
     create_manual_entry(
         guard=people.guard,

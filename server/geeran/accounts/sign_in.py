@@ -3,6 +3,7 @@
 import logging
 import math
 import secrets
+import threading
 from datetime import datetime, timedelta
 
 from django.conf import settings
@@ -24,6 +25,10 @@ MAX_ATTEMPT_COUNT = 5
 EMAIL_QUOTAS = {timedelta(minutes=1): 1, timedelta(hours=1): 5, timedelta(days=1): 10}
 # Generous, because a whole compound can share one carrier address.
 CLIENT_QUOTAS = {timedelta(hours=1): 600}
+
+# A slow SMTP server must not occupy all of a worker's threads, which the gate needs too.
+SENDING_SLOTS = threading.Semaphore(2)
+SLOT_TIMEOUT_SECONDS = 2
 
 MESSAGE_TEMPLATE = """\
 {code} is your Geeran sign-in code for {compound}. It works once, for 10 minutes.
@@ -57,7 +62,7 @@ def send_code_message(*, email: str, code: str) -> None:
 
 
 @transaction.atomic
-def issue_sign_in_code(*, email: str, client_address: str) -> None:
+def replace_and_send_code(*, email: str, client_address: str) -> None:
     """Replace the code of `email` and send it. An SMTP failure rolls back both the code and the quota."""
     email_hash, client_hash = compute_keyed_hash(email), compute_keyed_hash(client_address)
     stored_code, _ = SignInCode.objects.select_for_update().get_or_create(email_hash=email_hash)
@@ -72,6 +77,15 @@ def issue_sign_in_code(*, email: str, client_address: str) -> None:
     stored_code.save()
     SignInCodeRequest.objects.create(email_hash=email_hash, client_hash=client_hash)
     send_code_message(email=email, code=code)
+
+
+def issue_sign_in_code(*, email: str, client_address: str) -> None:
+    if not SENDING_SLOTS.acquire(timeout=SLOT_TIMEOUT_SECONDS):
+        raise RefusalError(AccountReason.EMAIL_UNAVAILABLE)
+    try:
+        replace_and_send_code(email=email, client_address=client_address)
+    finally:
+        SENDING_SLOTS.release()
 
 
 def verify_sign_in_code(*, email: str, code: str) -> User:

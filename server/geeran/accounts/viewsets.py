@@ -4,6 +4,7 @@ from typing import Any, TypeVar, cast
 
 from django.db.models import Model, QuerySet
 from rest_framework import status
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
@@ -38,6 +39,11 @@ class ApiViewSet(GenericViewSet[ModelT]):
     @property
     def session(self) -> Session:
         return cast(Session, self.request.auth)
+
+    def finalize_response(self, request: Request, response: Response, *args: Any, **kwargs: Any) -> Response:
+        # Otherwise the phone's HTTP cache would keep pass IDs and phone numbers after sign-out.
+        response.setdefault("Cache-Control", "no-store")
+        return super().finalize_response(request, response, *args, **kwargs)
 
     def validate_body(self, serializer_class: type[Serializer]) -> dict[str, Any]:
         serializer = get_shared_serializer(serializer_class, partial=self.request.method == "PATCH")

@@ -51,6 +51,15 @@ class EmailField(TextField, serializers.EmailField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=254, **kwargs)
 
+    def to_internal_value(self, data: Any) -> str:
+        address = super().to_internal_value(data)
+        try:
+            # Sending encodes the domain this way, and fails on a label that mixes scripts.
+            address.rpartition("@")[2].encode("idna")
+        except UnicodeError:
+            self.fail("invalid")
+        return address
+
 
 class NumericCodeField(TextField):
     normalize = staticmethod(normalization.normalize_numeric_code)

@@ -5,15 +5,20 @@ from django.http import HttpRequest
 from rest_framework.exceptions import ParseError
 from rest_framework.parsers import JSONParser
 
-from geeran.common.errors import CommonReason, RefusalError
+from geeran.common.errors import CommonReason, Reason, RefusalError
 
 MAX_JSON_BYTES = 64 * 1024
+MULTIPART_OVERHEAD_BYTES = 4 * 1024
 
 
-def check_content_length(request: HttpRequest, *, max_bytes: int) -> None:
+def check_content_length(request: HttpRequest, *, max_bytes: int, reason: Reason = CommonReason.TOO_LARGE) -> None:
     """Refuse an oversized body before any of it is read."""
     if int(request.META["CONTENT_LENGTH"]) > max_bytes:
-        raise RefusalError(CommonReason.TOO_LARGE)
+        raise RefusalError(reason)
+
+
+def check_upload_length(request: HttpRequest, *, max_file_bytes: int, reason: Reason = CommonReason.TOO_LARGE) -> None:
+    check_content_length(request, max_bytes=max_file_bytes + MULTIPART_OVERHEAD_BYTES, reason=reason)
 
 
 class BoundedJSONParser(JSONParser):

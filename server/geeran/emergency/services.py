@@ -28,7 +28,7 @@ def save_order(contacts: list[EmergencyContact]) -> None:
     publish_change("emergency-contacts", roles=Role)
 
 
-def save_among(contact: EmergencyContact, other_contacts: list[EmergencyContact]) -> EmergencyContact:
+def save_contact_at_index(contact: EmergencyContact, other_contacts: list[EmergencyContact]) -> EmergencyContact:
     """Save `contact` at the index `contact.order`. Marking it as management unmarks the earlier one."""
     if contact.is_management:
         EmergencyContact.objects.filter(is_management=True).update(is_management=False)
@@ -44,7 +44,9 @@ def create_contact(
     contacts = lock_contacts()
     if len(contacts) >= MAX_CONTACT_COUNT:
         raise RefusalError(EmergencyReason.TOO_MANY_CONTACTS)
-    return save_among(EmergencyContact(label=label, number=number, is_management=is_management, order=order), contacts)
+    return save_contact_at_index(
+        EmergencyContact(label=label, number=number, is_management=is_management, order=order), contacts
+    )
 
 
 @transaction.atomic
@@ -54,7 +56,7 @@ def update_contact(*, contact_id: UUID | str, **changes: Any) -> EmergencyContac
     contacts.remove(contact)
     for field_name, value in changes.items():
         setattr(contact, field_name, value)
-    return save_among(contact, contacts)
+    return save_contact_at_index(contact, contacts)
 
 
 @transaction.atomic

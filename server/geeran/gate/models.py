@@ -64,7 +64,14 @@ class GatePass(models.Model):
         return self.valid_to is not None and self.valid_to <= now
 
     @property
+    def is_revoked(self) -> bool:
+        """The issuer's status is read at each use, so enabling them again restores their passes."""
+        return self.status == PassStatus.REVOKED or not self.issuer.is_approved
+
+    @property
     def current_status(self) -> str:
+        if self.is_revoked:
+            return PassStatus.REVOKED
         is_expired = self.status == PassStatus.ACTIVE and self.has_ended(timezone.now())
         return PassStatus.EXPIRED if is_expired else self.status
 

@@ -23,7 +23,7 @@ def load_details(requests: QuerySet[MaintenanceRequest]) -> QuerySet[Maintenance
     )
 
 
-def list_follower_ids(request: MaintenanceRequest) -> list[UUID]:
+def list_reader_ids(request: MaintenanceRequest) -> list[UUID]:
     """The owners who can read `request`. A later buyer of the unit is not one of them."""
     ownerships = request.unit.ownerships.filter(unit__owned_since__lte=request.created_at)
     return list(ownerships.values_list("user_id", flat=True))

@@ -21,7 +21,7 @@ from geeran.maintenance.models import (
     StatusChange,
 )
 from geeran.maintenance.reasons import MaintenanceReason
-from geeran.maintenance.selectors import list_follower_ids
+from geeran.maintenance.selectors import list_reader_ids
 from geeran.media.services import attach_photos, delete_photos
 from geeran.notifications.models import NotificationKind
 from geeran.notifications.services import notify_users, publish_change
@@ -45,7 +45,7 @@ def save_status(
     request.updated_at = timezone.now()
     request.save()
     request.timeline.create(status=status, actor=actor, cost=request.cost, comment=comment)
-    follower_ids = list_follower_ids(request)
+    follower_ids = list_reader_ids(request)
     if status != MaintenanceStatus.SUBMITTED:
         cost = "" if request.cost is None else str(request.cost)
         notify_users(
@@ -139,14 +139,13 @@ def add_note(*, request_id: UUID, actor: User, text: str) -> None:
     note = request.staff_notes.create(author=actor, text=text)
     request.updated_at = note.created_at
     request.save(update_fields=["updated_at"])
-    publish_change("maintenance-requests", user_ids=list_follower_ids(request), roles=[Role.STAFF])
+    publish_change("maintenance-requests", user_ids=list_reader_ids(request), roles=[Role.STAFF])
 
 
 @transaction.atomic
-def cancel_unapproved_requests(*, unit_id: UUID) -> None:
-    """For a unit that has lost its last owner. Approved and running work stays in the queue."""
-    requests = MaintenanceRequest.objects.filter(unit_id=unit_id, status__in=UNAPPROVED_STATUSES)
-    for request in requests.select_for_update(no_key=True):
+def cancel_unapproved_requests(*, requests: QuerySet[MaintenanceRequest]) -> None:
+    """Approved and running work stays in the queue."""
+    for request in requests.filter(status__in=UNAPPROVED_STATUSES).select_for_update(no_key=True):
         save_status(request, MaintenanceStatus.CANCELLED, actor=None)
 
 

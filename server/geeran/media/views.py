@@ -9,12 +9,10 @@ from rest_framework.response import Response
 
 from geeran.accounts.permissions import OWNERS
 from geeran.accounts.viewsets import ApiViewSet
-from geeran.common.parsers import check_content_length
+from geeran.common.parsers import check_upload_length
 from geeran.media.models import Photo
 from geeran.media.serializers import MAX_FILE_BYTES, PhotoSerializer, UploadPhotoSerializer
 from geeran.media.services import create_photo
-
-MAX_MULTIPART_OVERHEAD_BYTES = 4096
 
 
 class PhotoUploadParser(MultiPartParser):
@@ -22,7 +20,7 @@ class PhotoUploadParser(MultiPartParser):
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> Any:
         assert parser_context is not None
-        check_content_length(parser_context["request"], max_bytes=MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES)
+        check_upload_length(parser_context["request"], max_file_bytes=MAX_FILE_BYTES)
         return super().parse(stream, media_type, parser_context)
 
 

@@ -41,3 +41,7 @@ def test_malformed_token_is_refused(anonymous_client):
     response = anonymous_client.get("/me", headers={"Authorization": "Bearer not.a.token"})
 
     assert get_refusal(response) == (401, "unauthenticated")
+
+
+def test_phone_does_not_cache_a_response(owner_client):
+    assert owner_client.get("/passes")["Cache-Control"] == "no-store"

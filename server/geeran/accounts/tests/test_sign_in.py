@@ -1,4 +1,5 @@
 import re
+import threading
 from collections import Counter
 from datetime import timedelta
 
@@ -151,3 +152,14 @@ def test_smtp_failure_keeps_the_earlier_code(settings, time_machine):
     request_code()
 
     assert verify_code(code).status_code == 200
+
+
+def test_address_with_a_stray_arabic_letter_is_invalid():
+    assert request_code("mona@example.comش").json()["fields"] == {"email": "invalid"}
+
+
+def test_code_request_is_refused_while_smtp_holds_its_share_of_threads(monkeypatch):
+    monkeypatch.setattr("geeran.accounts.sign_in.SENDING_SLOTS", threading.Semaphore(0))
+    monkeypatch.setattr("geeran.accounts.sign_in.SLOT_TIMEOUT_SECONDS", 0)
+
+    assert get_refusal(request_code()) == (503, "email_unavailable")

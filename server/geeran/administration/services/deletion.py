@@ -12,7 +12,7 @@ from geeran.common.models import IdempotencyKey
 from geeran.feedback.models import Reply
 from geeran.gate.models import GateEvent, PassKind, ScanMethod
 from geeran.maintenance.models import StaffNote, StatusChange
-from geeran.maintenance.services import anonymize_requests
+from geeran.maintenance.services import anonymize_requests, cancel_unapproved_requests
 from geeran.media.services import delete_photos
 from geeran.notifications.models import Notification, NotificationKind, NotificationSettings
 from geeran.notifications.services import publish_change
@@ -22,20 +22,27 @@ from geeran.units.models import Unit
 CHANGED_RESOURCES = ["me", "users", "units", "registrations", "feedback", "maintenance-requests", "queue-counts"]
 
 
+def match_registered_units(user: User) -> Q:
+    """Matches the units that `user` ever claimed, which includes those sold since."""
+    addresses = user.registrations.values_list("building", "unit_number")
+    return Q(*(Q(building=building, number=number) for building, number in addresses), pk__in=[], _connector=Q.OR)
+
+
 def anonymize_gate_events(user: User) -> None:
     owner_passes = user.issued_passes.filter(kind=PassKind.OWNER)
     GateEvent.objects.filter(gate_pass__in=owner_passes).update(holder_name=None)
 
     # A guard enters an owner by name when the owner has no phone at hand.
-    manual_entries = GateEvent.objects.filter(
-        method=ScanMethod.MANUAL, unit__in=user.ownerships.values("unit"), holder_name=user.full_name
-    )
+    units = Unit.objects.filter(Q(ownerships__user=user) | match_registered_units(user))
+    manual_entries = GateEvent.objects.filter(method=ScanMethod.MANUAL, unit__in=units, holder_name=user.full_name)
     entry_ids = [str(entry.id) for entry in manual_entries]
     Notification.objects.filter(kind=NotificationKind.MANUAL_ENTRY, record_id__in=entry_ids).delete()
     manual_entries.update(holder_name=None)
 
 
 def anonymize_maintenance(user: User) -> None:
+    # Without its text, a request that nobody has agreed to cannot go on.
+    cancel_unapproved_requests(requests=user.maintenance_requests.all())
     anonymize_requests(requests=user.maintenance_requests.all())
     status_changes = StatusChange.objects.filter(actor=user)
     # What staff wrote belongs to the compound's records; what an owner wrote is personal.
@@ -55,10 +62,10 @@ def delete_uploads(user: User) -> None:
 
 
 def erase_imported_contacts(user: User) -> None:
-    """Erase the user from units that they claimed or that list their phone, whether or not they came to own them."""
-    matches = Q(contact_phone=user.phone) & ~Q(contact_phone="")
-    for registration in user.registrations.all():
-        matches |= Q(building=registration.building, number=registration.unit_number, contact_name=user.full_name)
+    matches = match_registered_units(user) & Q(contact_name=user.full_name)
+    # A phone is unverified, so it counts only once staff have approved the user.
+    if user.is_approved and user.phone:
+        matches |= Q(contact_phone=user.phone)
     Unit.objects.filter(matches).update(contact_name="", contact_phone="")
 
 

@@ -96,5 +96,5 @@ def end_ownership(*, ownership: Ownership) -> None:
         tenant_passes.update(status=PassStatus.REVOKED)
         effects.tenants.delete()
         effects.bookings.update(status=BookingStatus.CANCELLED)
-        cancel_unapproved_requests(unit_id=unit.id)
+        cancel_unapproved_requests(requests=MaintenanceRequest.objects.filter(unit_id=unit.id))
     publish_change(*CHANGED_RESOURCES, user_ids=owner_ids, roles=[Role.STAFF])

@@ -15,7 +15,8 @@ def set_access_status(user: User, status: UserStatus) -> None:
         raise RefusalError(CommonReason.INVALID_TRANSITION)
     user.status = status
     user.save(update_fields=["status"])
-    publish_change("me", "users", "units", "listings", user_ids=[user.id], roles=[Role.STAFF])
+    publish_change("me", "users", "units", "queue-counts", user_ids=[user.id], roles=[Role.STAFF])
+    publish_change("listings", roles=[Role.OWNER, Role.STAFF])
 
 
 @transaction.atomic

@@ -2,9 +2,9 @@ import pytest
 from django.db import connection
 
 from geeran.accounts.models import User
-from geeran.accounts.tests.factories import StaffFactory
-from geeran.gate.tests.support import pass_gate, scan_pass
-from geeran.maintenance.tests.support import post_action
+from geeran.accounts.tests.factories import StaffFactory, UserFactory
+from geeran.gate.tests.support import scan_and_record, scan_pass
+from geeran.maintenance.tests.support import create_request, post_action
 from geeran.media.tests.support import list_stored_files, upload_photo
 from geeran.rentals.tests.factories import ListingFactory
 from geeran.units.services import add_owner
@@ -46,7 +46,7 @@ def history(owner, owner_client, guard_client, staff_client, unit, records):
     manual_entry = {"holderName": owner.full_name, "building": "B1", "unitNumber": second_unit.number}
     feedback = {"type": "complaint", "subject": text, "body": text, "photoKey": upload_photo(owner_client)}
     responses = [
-        pass_gate(guard_client, records.owner_code),
+        scan_and_record(guard_client, records.owner_code),
         guard_client.post("/gate-events", manual_entry | {"manualReason": "Flat battery"}),
         owner_client.post("/feedback", feedback, headers={"Idempotency-Key": "key"}),
         owner_client.post("/devices", {"platform": "ios", "pushHandle": "handle-of-mona"}),
@@ -101,7 +101,7 @@ def test_running_work_can_still_be_completed(owner_client, staff_client, records
 
 
 def test_gate_events_stay_without_the_name(owner_client, guard_client, staff_client, unit, records):
-    pass_gate(guard_client, records.owner_code)
+    scan_and_record(guard_client, records.owner_code)
 
     owner_client.delete("/me")
 
@@ -155,3 +155,37 @@ def test_reply_of_deleted_staff_stays_in_the_thread(owner_client, staff_client):
 
 def test_last_staff_account_cannot_be_deleted(staff_client):
     assert get_refusal(staff_client.delete("/me")) == (409, "last_staff")
+
+
+def test_applicant_cannot_erase_a_contact_by_typing_its_phone(db):
+    unit = UnitFactory(contact_name="Omar Hassan", contact_phone="+201005550104")
+
+    create_client(UserFactory(status="pending", phone=unit.contact_phone)).delete("/me")
+
+    unit.refresh_from_db()
+    assert unit.contact_name == "Omar Hassan"
+
+
+def test_seller_leaves_no_name_in_a_manual_entry(owner, owner_client, unit, guard_client, staff_client):
+    RegistrationFactory(user=owner, building=unit.building, unit_number=unit.number, status="approved")
+    entry = {
+        "holderName": owner.full_name,
+        "building": unit.building,
+        "unitNumber": unit.number,
+        "manualReason": "No phone",
+    }
+    assert guard_client.post("/gate-events", entry).status_code == 201
+    staff_client.delete(f"/units/{unit.id}/owners/{owner.id}")
+
+    owner_client.delete("/me")
+
+    assert list_tables_containing(owner.full_name) == []
+
+
+def test_unapproved_request_of_a_co_owner_is_cancelled(owner_client, unit):
+    co_owner_client = create_client(create_owner(unit))
+    request_id = create_request(owner_client, unit)
+
+    owner_client.delete("/me")
+
+    assert co_owner_client.get(f"/maintenance-requests/{request_id}").json()["status"] == "cancelled"

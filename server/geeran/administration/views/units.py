@@ -13,6 +13,7 @@ from geeran.accounts.viewsets import ApiViewSet
 from geeran.administration.selectors import list_units, search_units
 from geeran.administration.serializers.units import ManagedUnitSerializer
 from geeran.common.errors import RefusalError
+from geeran.common.parsers import check_upload_length
 from geeran.common.serializers import SearchQuerySerializer
 from geeran.units.imports.serializers import ImportReportSerializer, ImportUnitsSerializer
 from geeran.units.imports.services import import_units
@@ -22,8 +23,6 @@ from geeran.units.reasons import UnitReason
 from geeran.units.serializers import CreateUnitSerializer
 from geeran.units.services import create_unit
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
-
 
 class ImportParser(MultiPartParser):
     """Refuses an oversized body before any of it is read."""
@@ -32,8 +31,9 @@ class ImportParser(MultiPartParser):
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> Any:
         assert parser_context is not None
-        if int(parser_context["request"].META["CONTENT_LENGTH"]) > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES:
-            raise RefusalError(UnitReason.IMPORT_TOO_LARGE)
+        check_upload_length(
+            parser_context["request"], max_file_bytes=MAX_FILE_BYTES, reason=UnitReason.IMPORT_TOO_LARGE
+        )
         return super().parse(stream, media_type, parser_context)
 
 

@@ -61,7 +61,7 @@ def create_booking(
     return booking
 
 
-def cancel_for_staff(facility: Facility, bookings: list[Booking]) -> None:
+def cancel_bookings_as_staff(facility: Facility, bookings: list[Booking]) -> None:
     """Cancel `bookings` of `facility` and notify their units' owners. The caller publishes the change."""
     Booking.objects.filter(id__in=[booking.id for booking in bookings]).update(
         status=BookingStatus.CANCELLED, is_cancelled_by_staff=True
@@ -90,7 +90,7 @@ def cancel_booking(*, actor: User, booking: Booking) -> None:
     if actor.role == Role.STAFF:
         if timezone.now() >= booking.ends_at:
             raise RefusalError(CommonReason.INVALID_TRANSITION)
-        cancel_for_staff(facility, [booking])
+        cancel_bookings_as_staff(facility, [booking])
     else:
         if timezone.now() > booking.cancellable_until:
             raise RefusalError(FacilityReason.CANCELLATION_TOO_LATE)

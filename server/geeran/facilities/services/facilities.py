@@ -11,7 +11,7 @@ from geeran.common.errors import RefusalError
 from geeran.facilities.models import Booking, Facility, FacilityClosure
 from geeran.facilities.reasons import FacilityReason
 from geeran.facilities.selectors import list_affected_bookings
-from geeran.facilities.services.bookings import cancel_for_staff, lock_facility
+from geeran.facilities.services.bookings import cancel_bookings_as_staff, lock_facility
 from geeran.facilities.slots import compute_opening_duration
 from geeran.notifications.services import publish_change
 
@@ -29,7 +29,7 @@ def cancel_affected_bookings(facility: Facility, bookings: list[Booking], confir
     # A booking made after staff saw the count needs a new confirmation.
     if len(bookings) > confirmed_count:
         raise RefusalError(FacilityReason.BOOKINGS_AFFECTED)
-    cancel_for_staff(facility, bookings)
+    cancel_bookings_as_staff(facility, bookings)
 
 
 def create_facility(**attributes: Any) -> Facility:

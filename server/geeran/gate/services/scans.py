@@ -60,7 +60,7 @@ def find_one(queryset: QuerySet[ModelT]) -> ModelT | None:
 
 
 def find_status_denial(gate_pass: GatePass) -> DenialReason | None:
-    if gate_pass.status == PassStatus.REVOKED or not gate_pass.issuer.is_approved:
+    if gate_pass.is_revoked:
         return DenialReason.REVOKED
     if gate_pass.status == PassStatus.USED:
         return DenialReason.ALREADY_USED

@@ -43,7 +43,7 @@ def create_tenant(*, owner: User, unit_id: UUID, name: str, phone: str, lease_st
 
 
 @transaction.atomic
-def update_tenant(*, tenant_id: UUID, changes: dict[str, str | date]) -> Tenant:
+def update_tenant(*, editor: User, tenant_id: UUID, changes: dict[str, str | date]) -> Tenant:
     """Apply `changes`. New lease dates replace the pass secret, so the earlier QR code stops working."""
     tenants = Tenant.objects.select_related("gate_pass").select_for_update(no_key=True)
     tenant = get_object_or_404(tenants, id=tenant_id)
@@ -53,6 +53,8 @@ def update_tenant(*, tenant_id: UUID, changes: dict[str, str | date]) -> Tenant:
 
     gate_pass = tenant.gate_pass
     gate_pass.holder_name = tenant.name
+    # So a co-owner can take over the tenant of an owner who was disabled.
+    gate_pass.issuer = editor
     if (tenant.lease_start, tenant.lease_end) != earlier_lease:
         gate_pass.valid_from, gate_pass.valid_to = compute_lease_window(
             lease_start=tenant.lease_start, lease_end=tenant.lease_end

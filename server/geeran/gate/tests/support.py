@@ -59,5 +59,5 @@ def record_scan(client, scan, direction="in"):
     return client.post(f"/scans/{scan['id']}/record", {"direction": direction})
 
 
-def pass_gate(client, gate_pass, direction="in"):
+def scan_and_record(client, gate_pass, direction="in"):
     return record_scan(client, scan_pass(client, gate_pass), direction)

@@ -10,7 +10,7 @@ from hypothesis import strategies as st
 from geeran.accounts.tests.factories import GuardFactory
 from geeran.gate.export import LABELS, encode_rows, escape_formula
 from geeran.gate.models import DenialReason, Direction, GateEvent, PassKind, ScanMethod
-from geeran.gate.tests.support import create_permit, format_instant, get_owner_code, pass_gate, scan_pass
+from geeran.gate.tests.support import create_permit, format_instant, get_owner_code, scan_and_record, scan_pass
 from geeran.notifications.models import Notification
 from geeran.units.tests.factories import UnitFactory, create_owner
 from tests.support import count_statements, get_refusal, get_results
@@ -62,8 +62,8 @@ def test_each_filter_narrows_the_log(staff_client, guard, parameter):
 
 
 def test_exit_on_a_used_permit_is_not_listed_as_denied(staff_client, guard_client, permit):
-    pass_gate(guard_client, permit)
-    pass_gate(guard_client, permit, "out")
+    scan_and_record(guard_client, permit)
+    scan_and_record(guard_client, permit, "out")
 
     assert list_names(staff_client, result="denied") == []
 
@@ -75,14 +75,14 @@ def test_guard_cannot_ask_for_earlier_days(guard_client, guard):
 
 
 def test_guard_does_not_see_the_state_of_a_pass(guard_client, permit):
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
 
     assert "gatePass" not in get_results(guard_client.get("/gate-events"))[0]
 
 
 @pytest.mark.parametrize("path", ["/gate-events", "/gate-events/inside", "/gate-events/export"])
 def test_staff_never_receive_a_pass_id(staff_client, guard_client, permit, path):
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
 
     content = staff_client.get(path).getvalue().decode()
 
@@ -93,7 +93,7 @@ def test_staff_never_receive_a_pass_id(staff_client, guard_client, permit, path)
 @pytest.mark.parametrize("path", ["/gate-events", "/gate-events/inside"])
 def test_list_takes_two_statements(staff_client, guard_client, owner_client, unit, path):
     for _ in range(3):
-        pass_gate(guard_client, create_permit(owner_client, unit))
+        scan_and_record(guard_client, create_permit(owner_client, unit))
 
     assert count_statements(lambda: staff_client.get(path)) == 2
 
@@ -144,7 +144,9 @@ def test_no_cell_starts_a_formula_under_either_delimiter(text, delimiter):
 
 def test_visitors_inside_start_with_overstays(staff_client, guard_client, owner_client, unit, time_machine):
     for name, hours in [("Long visit", 5), ("Short visit", 1)]:
-        pass_gate(guard_client, create_permit(owner_client, unit, holderName=name, validTo=format_instant(hours=hours)))
+        scan_and_record(
+            guard_client, create_permit(owner_client, unit, holderName=name, validTo=format_instant(hours=hours))
+        )
     time_machine.move_to(timedelta(hours=2))
 
     visitors = get_results(staff_client.get("/gate-events/inside"))
@@ -161,13 +163,13 @@ def test_visitor_is_inside_once_until_the_exit(
 ):
     permit = create_permit(owner_client, unit, multiEntry=True)
     for direction in directions:
-        pass_gate(guard_client, permit, direction)
+        scan_and_record(guard_client, permit, direction)
 
     assert len(list_names(staff_client, "/gate-events/inside")) == expected_count
 
 
 def test_staff_end_a_visit_whose_exit_was_not_recorded(staff_client, guard_client, permit):
-    entry = pass_gate(guard_client, permit).json()
+    entry = scan_and_record(guard_client, permit).json()
 
     staff_client.post(f"/gate-events/{entry['id']}/end-visit")
 

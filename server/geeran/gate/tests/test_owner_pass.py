@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from geeran.gate.tests.support import get_owner_code, pass_gate, record_scan, scan_pass
+from geeran.gate.tests.support import get_owner_code, record_scan, scan_and_record, scan_pass
 from tests.support import get_refusal, get_results
 
 
@@ -38,10 +38,10 @@ def test_recording_does_not_recheck_the_code_expiry(owner_client, guard_client, 
 
 def test_expired_owner_code_records_no_exit(owner_client, guard_client, unit, time_machine):
     code = get_owner_code(owner_client, unit)
-    pass_gate(guard_client, code)
+    scan_and_record(guard_client, code)
     time_machine.move_to(timedelta(seconds=90))
 
-    assert get_refusal(pass_gate(guard_client, code, "out")) == (409, "expired")
+    assert get_refusal(scan_and_record(guard_client, code, "out")) == (409, "expired")
 
 
 def test_temporary_id_admits_the_owner(owner_client, guard_client, unit):

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from geeran.gate.models import GatePass
-from geeran.gate.tests.support import build_permit_body, create_permit, pass_gate
+from geeran.gate.tests.support import build_permit_body, create_permit, scan_and_record
 from geeran.units.tests.factories import create_owner
 from tests.support import count_statements, create_client, get_refusal, get_results
 
@@ -62,8 +62,8 @@ def test_permit_reads_as_expired_after_its_window(owner_client, permit, time_mac
 
 
 def test_permit_lists_its_entries_and_exits(owner_client, guard_client, permit):
-    pass_gate(guard_client, permit, "in")
-    pass_gate(guard_client, permit, "out")
+    scan_and_record(guard_client, permit, "in")
+    scan_and_record(guard_client, permit, "out")
 
     movements = get_results(owner_client.get(f"/passes/{permit['id']}/movements"))
 

@@ -6,13 +6,13 @@ import pytest
 
 from geeran.accounts.tests.factories import GuardFactory
 from geeran.gate.models import GateEvent
-from geeran.gate.tests.support import pass_gate, record_scan, scan_pass
+from geeran.gate.tests.support import record_scan, scan_and_record, scan_pass
 from geeran.notifications.models import Notification
 from tests.support import count_statements, create_client, get_refusal, run_concurrently
 
 
 def test_entry_notifies_the_issuer(owner, guard_client, permit):
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
 
     assert Notification.objects.values_list("user", "kind").get() == (owner.id, "permit_used")
 
@@ -48,12 +48,12 @@ def test_revocation_after_the_scan_stops_the_entry(owner_client, guard_client, p
 def test_denied_scan_records_no_entry(guard_client, permit, time_machine):
     time_machine.move_to(timedelta(hours=5))
 
-    assert get_refusal(pass_gate(guard_client, permit)) == (409, "expired")
+    assert get_refusal(scan_and_record(guard_client, permit)) == (409, "expired")
 
 
 @pytest.mark.parametrize("direction", ["in", "out"])
 def test_invalid_code_records_nothing(guard_client, direction):
-    assert get_refusal(pass_gate(guard_client, {"payload": "text"}, direction)) == (409, "invalid_code")
+    assert get_refusal(scan_and_record(guard_client, {"payload": "text"}, direction)) == (409, "invalid_code")
 
 
 def test_scan_is_recorded_within_two_minutes(guard_client, permit, time_machine):
@@ -70,21 +70,21 @@ def test_scan_of_another_guard_is_not_found(guard_client, permit):
 
 
 def test_visitor_inside_can_leave_on_a_revoked_permit(owner_client, guard_client, permit):
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
     owner_client.post(f"/passes/{permit['id']}/revoke")
 
-    assert pass_gate(guard_client, permit, "out").json()["direction"] == "out"
+    assert scan_and_record(guard_client, permit, "out").json()["direction"] == "out"
 
 
 def test_visitor_who_left_cannot_leave_again_on_a_used_permit(guard_client, permit):
-    pass_gate(guard_client, permit)
-    pass_gate(guard_client, permit, "out")
+    scan_and_record(guard_client, permit)
+    scan_and_record(guard_client, permit, "out")
 
-    assert get_refusal(pass_gate(guard_client, permit, "out")) == (409, "already_used")
+    assert get_refusal(scan_and_record(guard_client, permit, "out")) == (409, "already_used")
 
 
 def test_exit_does_not_consume_a_permit(guard_client, permit):
-    pass_gate(guard_client, permit, "out")
+    scan_and_record(guard_client, permit, "out")
 
     assert scan_pass(guard_client, permit)["result"] == "ok"
 

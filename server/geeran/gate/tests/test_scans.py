@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from geeran.accounts.models import UserStatus
-from geeran.gate.tests.support import create_permit, format_instant, get_owner_code, pass_gate, scan_pass
+from geeran.gate.tests.support import create_permit, format_instant, get_owner_code, scan_and_record, scan_pass
 from tests.support import count_statements, create_client, get_refusal, get_results
 
 
@@ -31,20 +31,20 @@ def test_forged_code_reveals_no_holder(guard_client, permit):
 
 
 def test_used_permit_is_denied(guard_client, permit):
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
 
     assert scan_pass(guard_client, permit)["reason"] == "already_used"
 
 
 def test_multiple_entry_permit_stays_valid(owner_client, guard_client, unit):
     permit = create_permit(owner_client, unit, multiEntry=True)
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
 
     assert scan_pass(guard_client, permit)["result"] == "ok"
 
 
 def test_revocation_comes_before_use_and_expiry(owner_client, guard_client, permit, time_machine):
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
     owner_client.post(f"/passes/{permit['id']}/revoke")
     time_machine.move_to(timedelta(hours=5))
 
@@ -108,6 +108,6 @@ def test_today_log_starts_at_the_compound_midnight(guard, time_machine):
 
 
 def test_today_log_has_no_pass_id(guard_client, permit):
-    pass_gate(guard_client, permit)
+    scan_and_record(guard_client, permit)
 
     assert permit["id"] not in guard_client.get("/gate-events").text

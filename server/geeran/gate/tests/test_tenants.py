@@ -1,6 +1,7 @@
 import pytest
 
 from geeran.gate.tests.support import build_tenant_body, create_tenant, format_date, scan_pass
+from geeran.units.tests.factories import create_owner
 from tests.support import count_statements, create_client, get_refusal
 
 
@@ -63,3 +64,21 @@ def test_list_takes_two_statements(owner_client, unit):
         create_tenant(owner_client, unit)
 
     assert count_statements(lambda: owner_client.get("/tenants")) == 2
+
+
+@pytest.fixture
+def co_owner_client(owner, unit, tenant):
+    """The co-owner of a disabled owner who added the tenant."""
+    owner.status = "disabled"
+    owner.save()
+    return create_client(create_owner(unit))
+
+
+def test_pass_of_a_disabled_issuer_reads_as_revoked(co_owner_client, tenant):
+    assert co_owner_client.get(f"/tenants/{tenant['id']}").json()["gatePass"]["status"] == "revoked"
+
+
+def test_co_owner_takes_over_a_tenant_by_editing(co_owner_client, guard_client, tenant):
+    co_owner_client.patch(f"/tenants/{tenant['id']}", {"name": tenant["name"]})
+
+    assert scan_pass(guard_client, tenant["gatePass"])["result"] == "ok"

@@ -27,7 +27,9 @@ class PassViewSet(ApiViewSet[GatePass]):
     roles = dict.fromkeys(["list", "create", "retrieve", "revoke", "movements", "owner"], OWNERS)
 
     def get_queryset(self) -> QuerySet[GatePass]:
-        return filter_by_owner(GatePass.objects.exclude(kind=PassKind.OWNER), self.user).select_related("unit")
+        return filter_by_owner(GatePass.objects.exclude(kind=PassKind.OWNER), self.user).select_related(
+            "unit", "issuer"
+        )
 
     @extend_schema(parameters=[UnitQuerySerializer])
     def list(self, request: Request) -> Response:

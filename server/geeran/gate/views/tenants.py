@@ -19,7 +19,7 @@ class TenantViewSet(ApiViewSet[Tenant]):
     roles = dict.fromkeys(["list", "create", "retrieve", "partial_update", "destroy"], OWNERS)
 
     def get_queryset(self) -> QuerySet[Tenant]:
-        return filter_by_owner(Tenant.objects.select_related("gate_pass__unit"), self.user)
+        return filter_by_owner(Tenant.objects.select_related("gate_pass__unit", "gate_pass__issuer"), self.user)
 
     @extend_schema(parameters=[UnitQuerySerializer])
     def list(self, request: Request) -> Response:
@@ -36,7 +36,9 @@ class TenantViewSet(ApiViewSet[Tenant]):
 
     @extend_schema(request=UpdateTenantSerializer)
     def partial_update(self, request: Request, pk: str) -> Response:
-        tenant = update_tenant(tenant_id=self.get_object().id, changes=self.validate_body(UpdateTenantSerializer))
+        tenant = update_tenant(
+            editor=self.user, tenant_id=self.get_object().id, changes=self.validate_body(UpdateTenantSerializer)
+        )
         return self.build_response(tenant)
 
     def destroy(self, request: Request, pk: str) -> Response:

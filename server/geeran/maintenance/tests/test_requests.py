@@ -143,7 +143,7 @@ def test_approved_work_outlasts_the_last_owner(owner_client, unit):
     for status in ("quoted", "approved"):
         create_request(owner_client, unit, status)
 
-    cancel_unapproved_requests(unit_id=unit.id)
+    cancel_unapproved_requests(requests=MaintenanceRequest.objects.filter(unit_id=unit.id))
 
     assert set(MaintenanceRequest.objects.values_list("status", flat=True)) == {"cancelled", "approved"}
 
