@@ -10,4 +10,5 @@ export const fakeSharing: Sharing = {
     link.href = await toPng(view as unknown as HTMLElement, { pixelRatio: 2 });
     link.click();
   },
+  deleteSharedImages: () => undefined,
 };

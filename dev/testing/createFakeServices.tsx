@@ -63,7 +63,7 @@ export function createFakeServices() {
       requestPermission: async () => (phone.cameraPermission = 'granted'),
       View: (props) => <View testID="camera" {...props} />,
     },
-    sharing: { shareViewImage: jest.fn(async () => undefined) },
+    sharing: { shareViewImage: jest.fn(async () => undefined), deleteSharedImages: jest.fn() },
     tokenStorage: {
       readToken: async () => phone.token,
       saveToken: async (token) => void (phone.token = token),

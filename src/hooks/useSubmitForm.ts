@@ -14,6 +14,8 @@ export interface SubmitFormOptions<Values extends FieldValues> {
   defaultValues: NoInfer<Values>;
   /** Keeps what is typed under this ID across restarts, until it is submitted or the user signs out. */
   draftId?: string;
+  /** For an editor: fields that the user has not changed follow `defaultValues` when the record is refetched. */
+  isEditingRecord?: boolean;
   /** For a form that stays on screen for the next entry. */
   isClearedOnSuccess?: boolean;
   /** Send with a mutation's mutateAsync, which shows the toast of a failure. */
@@ -38,6 +40,7 @@ export function useSubmitForm<Values extends FieldValues>({
   schema,
   defaultValues,
   draftId,
+  isEditingRecord,
   isClearedOnSuccess,
   onSubmit,
 }: SubmitFormOptions<Values>): SubmitForm<Values> {
@@ -48,6 +51,7 @@ export function useSubmitForm<Values extends FieldValues>({
   const form = useForm<Values>({
     resolver: zodResolver(schema),
     defaultValues: { ...defaultValues, ...draft?.values } as DefaultValues<Values>,
+    ...(isEditingRecord && { values: defaultValues, resetOptions: { keepDirtyValues: true } }),
   });
 
   useEffect(() => {
@@ -76,7 +80,7 @@ export function useSubmitForm<Values extends FieldValues>({
       return;
     }
     idempotencyKey.current = undefined;
-    form.reset(isClearedOnSuccess ? defaultValues : form.getValues());
+    form.reset(isClearedOnSuccess ? defaultValues : form.getValues(), { keepDirtyValues: false });
     if (draftId) store.dispatch(deleteDraft(draftId));
   }
 

@@ -53,6 +53,7 @@ export async function startApp(services: Services): Promise<StartedApp> {
     setSessionToken(null);
     store.dispatch(markSignedOut());
     queryClient.clear();
+    services.sharing.deleteSharedImages();
     await Promise.allSettled([
       persistor.flush(),
       tokenStorage.deleteToken(),

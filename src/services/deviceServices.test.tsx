@@ -9,6 +9,7 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { I18nManager, Platform, Share, type View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { releaseCapture } from 'react-native-view-shot';
 
 import { createAppTheme } from '@/theme';
 import { parseWallTime } from '@/utils/compoundTime';
@@ -35,7 +36,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/pass.png' }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/pass.png', releaseCapture: jest.fn() }));
 
 const isIos = Platform.OS === 'ios';
 
@@ -109,6 +110,15 @@ test('the share sheet gets the image, with its text on iOS', async () => {
       ? [{ url: 'file:///cache/pass.png', message: 'Valid today' }]
       : ['/cache/pass.png', { mimeType: 'image/png', dialogTitle: 'Valid today' }],
   ]);
+});
+
+test('a shared image is deleted on request', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await deviceSharing.shareViewImage({} as View, 'Valid today');
+
+  deviceSharing.deleteSharedImages();
+
+  expect(jest.mocked(releaseCapture).mock.lastCall?.[0]).toBe('/cache/pass.png');
 });
 
 test.each([

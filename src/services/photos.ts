@@ -20,9 +20,12 @@ export interface Photos {
   /** The value of a FormData field that uploads the photo. */
   getUploadPart(fileName: string): Promise<Blob>;
   deletePhoto(fileName: string): Promise<void>;
-  /** Deletes the photo files of every draft. */
+  /** Deletes the photo files of every draft, and the originals that they were made from. */
   deleteAllPhotos(): Promise<void>;
 }
+
+/** Where Expo's camera, picker and manipulator leave originals and intermediate files. */
+const WORKING_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 // Not in the cache directory, which the system may empty.
 const getDraftDirectory = () => new Directory(Paths.document, 'draft-photos');
@@ -59,5 +62,8 @@ export const devicePhotos: Photos = {
   getUploadPart: async (fileName) =>
     ({ uri: getDraftFile(fileName).uri, name: fileName, type: 'image/jpeg' }) as unknown as Blob,
   deletePhoto: (fileName) => deleteIfPresent(getDraftFile(fileName)),
-  deleteAllPhotos: () => deleteIfPresent(getDraftDirectory()),
+  async deleteAllPhotos() {
+    const workingDirectories = WORKING_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+    await Promise.all([getDraftDirectory(), ...workingDirectories].map(deleteIfPresent));
+  },
 };

@@ -2,7 +2,6 @@ import { sendRequest } from '../client';
 import type { RouteQuery, Schemas, Submission } from '../types';
 
 export type GatePass = Schemas['GatePass'];
-export type OwnerCode = Schemas['OwnerCode'];
 
 export const fetchOwnerCode = (unitId: string) => sendRequest('GET /passes/owner', { query: { unitId } });
 

@@ -17,6 +17,7 @@ import { useServices } from '../useRuntime';
 
 import { useListQuery, useWriteMutation } from './shared';
 
+const REGISTRATION_KEY = ['push-registration'];
 const SETTINGS_KEY = ['notification-settings'];
 
 export const useNotificationsQuery = () =>
@@ -47,6 +48,7 @@ export function useSaveNotificationSettingsMutation() {
 export function usePushRegistrationQuery() {
   const { push } = useServices();
   const store = useAppStore();
+  const queryClient = useQueryClient();
 
   async function registerPhone() {
     const shouldAsk = !store.getState().preferences.hasAskedForPush;
@@ -55,12 +57,14 @@ export function usePushRegistrationQuery() {
     if (permission !== 'granted') return permission;
 
     const pushHandle = await push.register();
-    if (pushHandle !== store.getState().session.pushHandle) {
+    // Launch skips a known handle. The first return to the app sends it anyway, in case the server has lost it.
+    const isFirstReturn = queryClient.getQueryState(REGISTRATION_KEY)?.dataUpdateCount === 1;
+    if (isFirstReturn || pushHandle !== store.getState().session.pushHandle) {
       await registerDevice({ platform: push.platform, pushHandle });
       store.dispatch(savePushHandle(pushHandle));
     }
     return permission;
   }
 
-  return useQuery({ queryKey: ['push-registration'], queryFn: registerPhone, staleTime: 0, retry: false });
+  return useQuery({ queryKey: REGISTRATION_KEY, queryFn: registerPhone, staleTime: 0, retry: false });
 }
