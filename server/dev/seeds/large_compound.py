@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from django.db import connection
-from django.db.models import Model, QuerySet
+from django.db.models import GeneratedField, Model, QuerySet
 
 from dev.seeds import seed_sample_compound
 from geeran.accounts.models import Session, User
@@ -75,7 +75,7 @@ def clone_rows(templates: QuerySet[Model], row_count: int, **expressions: str) -
     """Insert `row_count` copies of one of `templates`. `expressions` are SQL by column, in which `i` is the index."""
     meta = templates.model._meta
     expressions = {"id": build_id(str(meta.model_name)), "created_at": build_age(row_count), **expressions}
-    columns = [str(field.column) for field in meta.concrete_fields]
+    columns = [str(field.column) for field in meta.concrete_fields if not isinstance(field, GeneratedField)]
     values = ", ".join(expressions.get(column, f'template."{column}"') for column in columns)
     with defer_indexes(meta.db_table):
         run_sql(

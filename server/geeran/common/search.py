@@ -5,7 +5,7 @@ from typing import TypeVar, cast
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.indexes import GinIndex, OpClass
-from django.db.models import BooleanField, CharField, Func, Model, Q, QuerySet
+from django.db.models import BooleanField, CharField, F, Func, Model, Q, QuerySet
 from django.db.models.functions import Lower
 from django.db.models.lookups import Contains
 
@@ -41,19 +41,21 @@ def split_search_words(text: str) -> list[str]:
     return normalize_digits(text).lower().translate(FOLDING_TABLE).replace("·", " ").replace("-", " ").split()
 
 
-def build_word_match(word: str, field_names: Iterable[str]) -> Q:
-    return Q(*(Contains(SearchKey(field_name), word) for field_name in field_names), _connector=Q.OR)
+def build_word_match(word: str, fields: Iterable[str | F]) -> Q:
+    keys = [field if isinstance(field, F) else SearchKey(field) for field in fields]
+    return Q(*(Contains(key, word) for key in keys), _connector=Q.OR)
 
 
 def filter_by_search(
-    queryset: QuerySet[ModelT], text: str, *field_names: str, **related_field_names: list[str]
+    queryset: QuerySet[ModelT], text: str, *fields: str | F, **related_field_names: list[str]
 ) -> QuerySet[ModelT]:
-    """Keep the rows in which each word of `text` occurs in one of `field_names`.
+    """Keep the rows in which each word of `text` occurs in one of `fields`.
 
+    A field is a name, or an F of a column that already holds a SearchKey.
     A keyword names a foreign key and the fields of its row that also count, such as owner=["full_name"].
     """
     for word in split_search_words(text):
-        match = build_word_match(word, field_names)
+        match = build_word_match(word, fields)
         for relation, names in related_field_names.items():
             related_model = cast("type[Model]", queryset.model._meta.get_field(relation).related_model)
             related_ids = related_model._default_manager.filter(build_word_match(word, names)).values("pk")

@@ -2,7 +2,7 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -43,7 +43,7 @@ class MaintenanceRequestViewSet(ApiViewSet[MaintenanceRequest]):
         requests = filter_by_search(
             self.get_queryset(),
             query["search"],
-            "description",
+            F("description_key"),
             unit=["building", "number"],
             owner=["full_name", "phone"],
         )
