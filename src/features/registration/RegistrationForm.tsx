@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import * as z from 'zod/mini';
 
+import { AddressFields } from '@/components/AddressFields/AddressFields';
 import { AppText } from '@/components/AppText/AppText';
 import { FormCard, FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
-import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
 import { useCreateRegistrationMutation } from '@/hooks/queries/registrations';
 import { useAccount } from '@/hooks/useAccount';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
@@ -60,29 +60,7 @@ export function RegistrationForm({ trailing }: { trailing?: ReactNode }) {
             <TextField control={form.control} name="phone" kind="phone" label={t('common.phone')} />
           </>
         )}
-        <Row style={layoutStyles.topAligned}>
-          <Column isFlexible>
-            <TextField
-              control={form.control}
-              name="building"
-              kind="label"
-              icon="business-outline"
-              label={t('account.registration.building')}
-              placeholder={t('account.registration.buildingHint')}
-            />
-          </Column>
-          <Column isFlexible>
-            <TextField
-              control={form.control}
-              name="unitNumber"
-              kind="label"
-              icon="home-outline"
-              label={t('account.registration.unitNumber')}
-              placeholder={t('account.registration.unitNumberHint')}
-              onSubmit={form.submit}
-            />
-          </Column>
-        </Row>
+        <AddressFields control={form.control} buildingName="building" numberName="unitNumber" onSubmit={form.submit} />
       </FormCard>
     </FormScreen>
   );
