@@ -16,18 +16,18 @@ export function BannerHeader({ minHeight, children }: PropsWithChildren<{ minHei
   const gradientId = useId().replace(/\W/g, '');
 
   return (
-    <View style={[styles.banner, { minHeight: minHeight + top, paddingTop: top }]}>
+    <View style={[styles.banner, { minHeight: minHeight + top }]}>
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={brand.navy} />
+            <Stop offset={top / (minHeight + top)} stopColor={brand.navy} />
             <Stop offset="1" stopColor={brand.blue} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
       <Skyline />
-      <Column style={styles.content}>
+      <Column style={[styles.content, { paddingTop: top + spacing.md }]}>
         <OfflineBanner />
         {children}
       </Column>
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     borderBottomEndRadius: radius.banner,
     backgroundColor: brand.navy,
   },
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxxl },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxxl },
 });

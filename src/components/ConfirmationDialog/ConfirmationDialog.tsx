@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
 import { radius, sizes, spacing, useAppTheme } from '@/theme';
@@ -36,6 +37,11 @@ export function ConfirmationDialog({
   onCancel,
 }: ConfirmationDialogProps) {
   const { palette } = useAppTheme();
+
+  // An open keyboard would cover the buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Overlay label={title} placement="center" onClose={onCancel}>

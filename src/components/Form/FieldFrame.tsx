@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { radius, sizes, spacing, useAppTheme } from '@/theme';
 
@@ -22,6 +22,11 @@ interface FieldFrameProps {
 
 /** A field's label above, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: PropsWithChildren<FieldFrameProps>) {
+  // On a phone, the alert role alone announces nothing.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(label ? `${label}: ${error}` : error);
+  }, [label, error]);
+
   return (
     <Column gap="xs">
       {label ? <AppText variant="label">{label}</AppText> : null}

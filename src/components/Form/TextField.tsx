@@ -63,6 +63,7 @@ export function TextField<Values extends FieldValues>({
         <BareInput
           ref={ref}
           aria-label={label}
+          accessibilityHint={error?.message ?? hint}
           value={value}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}

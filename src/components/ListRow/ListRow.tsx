@@ -1,8 +1,8 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
 
-import { spacing, type Tone } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing, type Tone } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
@@ -22,22 +22,26 @@ export interface ListRowProps {
   onPress?(): void;
 }
 
-/** A row of a RowGroup or a Sheet. */
+/** A row of a RowGroup or a Sheet. With large text, nothing is truncated and `trailing` moves below the text. */
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const chevron = onPress && trailing === undefined && <Icon name="chevron-forward" />;
   const content = (
     <Row style={styles.row}>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <Column gap="xxs" isFlexible>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" numberOfLines={hasLargeText ? undefined : 2}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="neutral" numberOfLines={3}>
+          <AppText variant="caption" tone="neutral" numberOfLines={hasLargeText ? undefined : 3}>
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && trailing ? <Row>{trailing}</Row> : null}
       </Column>
-      {trailing ?? (onPress && <Icon name="chevron-forward" />)}
+      {!hasLargeText && trailing}
+      {chevron}
     </Row>
   );
 

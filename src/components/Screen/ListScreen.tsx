@@ -5,6 +5,7 @@ import { useAppTheme } from '@/theme';
 
 import { layoutStyles } from '../Layout/Layout';
 
+import { BottomInsetScope } from './BottomInsetScope';
 import { ScreenFooter } from './ScreenFooter';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
@@ -19,7 +20,9 @@ export function ListScreen({
   return (
     <View style={[layoutStyles.flexible, { backgroundColor: palette.page }]}>
       <TitleBar {...titleBar} />
-      <View style={layoutStyles.flexible}>{children}</View>
+      <View style={layoutStyles.flexible}>
+        <BottomInsetScope isConsumed={Boolean(footer)}>{children}</BottomInsetScope>
+      </View>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );

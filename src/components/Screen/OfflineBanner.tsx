@@ -11,7 +11,7 @@ import { layoutStyles, Row } from '../Layout/Layout';
 export function OfflineBanner() {
   if (useIsOnline()) return null;
   return (
-    <Row role="alert" gap="sm" style={[layoutStyles.centered, styles.banner]}>
+    <Row accessible role="alert" aria-live="polite" gap="sm" style={[layoutStyles.centered, styles.banner]}>
       <Icon name="cloud-offline" size={sizes.smallIcon} color={brand.navy} />
       <AppText variant="captionStrong" color={brand.navy} style={layoutStyles.shrinkable}>
         {t('common.offlineBanner')}

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -16,13 +16,16 @@ interface OverlayProps {
 
 /** A modal layer above the screens and below toasts. Android's back button and the backdrop close it. */
 export function Overlay({ label, placement, onClose, children }: PropsWithChildren<OverlayProps>) {
+  const closeOverlay = useEffectEvent(onClose);
+
+  // BackHandler calls the latest subscriber first, so subscribing once keeps the topmost overlay first.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeOverlay();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText/AppText';
 import { BannerHeader } from '@/components/BannerHeader/BannerHeader';
+import { StatusBarBackdrop } from '@/components/BannerHeader/StatusBarBackdrop';
 import { Column } from '@/components/Layout/Layout';
 import { t } from '@/i18n';
 import { brand, sizes, spacing, useAppTheme } from '@/theme';
@@ -18,30 +19,33 @@ export function SignInFrame({ title, children }: PropsWithChildren<{ title: stri
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <KeyboardAwareScrollView
-      bounces={false}
-      // Keeps the button below the field visible too.
-      bottomOffset={sizes.control * 2}
-      keyboardShouldPersistTaps="handled"
-      style={{ backgroundColor: palette.card }}
-    >
-      <BannerHeader minHeight={Math.max(MIN_BANNER_HEIGHT, height * BANNER_HEIGHT_SHARE)}>
-        <Column gap="xxs" style={styles.brand}>
-          <AppText variant="display" color={brand.white} isCentered allowFontScaling={false}>
-            {t('common.appName')}
+    <>
+      <KeyboardAwareScrollView
+        bounces={false}
+        // Keeps the button below the field visible too.
+        bottomOffset={sizes.control * 2}
+        keyboardShouldPersistTaps="handled"
+        style={{ backgroundColor: palette.card }}
+      >
+        <BannerHeader minHeight={Math.max(MIN_BANNER_HEIGHT, height * BANNER_HEIGHT_SHARE)}>
+          <Column gap="xxs" style={styles.brand}>
+            <AppText variant="display" color={brand.white} isCentered allowFontScaling={false}>
+              {t('common.appName')}
+            </AppText>
+            <AppText variant="input" color={brand.white} isCentered allowFontScaling={false}>
+              {t('common.tagline')}
+            </AppText>
+          </Column>
+        </BannerHeader>
+        <Column gap="lg" style={[styles.content, { paddingBottom: bottom + spacing.xl }]}>
+          <AppText variant="title" role="heading" isCentered style={styles.title}>
+            {title}
           </AppText>
-          <AppText variant="input" color={brand.white} isCentered allowFontScaling={false}>
-            {t('common.tagline')}
-          </AppText>
+          {children}
         </Column>
-      </BannerHeader>
-      <Column gap="lg" style={[styles.content, { paddingBottom: bottom + spacing.xl }]}>
-        <AppText variant="title" role="heading" isCentered style={styles.title}>
-          {title}
-        </AppText>
-        {children}
-      </Column>
-    </KeyboardAwareScrollView>
+      </KeyboardAwareScrollView>
+      <StatusBarBackdrop />
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { StatusBarBackdrop } from '@/components/BannerHeader/StatusBarBackdrop';
 import { Column } from '@/components/Layout/Layout';
 import { useRefreshControl } from '@/components/Screen/useRefreshControl';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
@@ -20,16 +21,19 @@ export function ServicesScreen() {
   const unit = useSelectedUnit();
 
   return (
-    <ScrollView refreshControl={useRefreshControl(() => queryClient.invalidateQueries(), false)}>
-      <HomeBanner />
-      <Column style={styles.content}>
-        {unit ? <MyPassShortcut /> : <NoUnitCard />}
-        <PendingQuotes />
-        <SectionTitle title={t('home.tabs.services')} />
-        <ServiceTiles />
-        <LatestNews />
-      </Column>
-    </ScrollView>
+    <>
+      <ScrollView refreshControl={useRefreshControl(() => queryClient.invalidateQueries(), false)}>
+        <HomeBanner />
+        <Column style={styles.content}>
+          {unit ? <MyPassShortcut /> : <NoUnitCard />}
+          <PendingQuotes />
+          <SectionTitle title={t('home.tabs.services')} />
+          <ServiceTiles />
+          <LatestNews />
+        </Column>
+      </ScrollView>
+      <StatusBarBackdrop />
+    </>
   );
 }
 
