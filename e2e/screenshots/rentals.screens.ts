@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { callApi, createOwner } from '../support/api';
 import { getButton, getField } from '../support/fixtures';
 
-import { breakRoute, captureScreen, type Messages } from './captureScreen';
+import { captureScreen, type Messages } from './captureScreen';
 
 const findListingPath = (prefix: string, query: string) => async (token: string) => {
   const { id } = await callApi(token, 'GET /me');
@@ -15,12 +15,6 @@ const openMyListings = (page: Page, { rentals }: Messages) =>
 const openPriceFilter = (page: Page, { rentals }: Messages) => getButton(page, rentals.filter.price).click();
 
 captureScreen('rentals', { login: 'owner', path: '/rentals' });
-captureScreen('rentals-loading', {
-  login: 'owner',
-  path: '/rentals',
-  beforeLoad: breakRoute('/listings', 'hang'),
-  isLoading: true,
-});
 captureScreen('rentals-price', { login: 'owner', path: '/rentals', prepare: openPriceFilter });
 captureScreen('rentals-no-match', {
   login: 'owner',
