@@ -45,7 +45,10 @@ export function ConfirmationDialog({
 
   return (
     <Overlay label={title} placement="center" onClose={onCancel}>
-      <ScrollView style={[styles.dialog, { backgroundColor: palette.card }]} contentContainerStyle={styles.content}>
+      <ScrollView
+        style={[styles.dialog, { backgroundColor: palette.card, borderColor: palette.divider }]}
+        contentContainerStyle={styles.content}
+      >
         <Column gap="sm" style={layoutStyles.centered}>
           <IconTile icon={icon} tone={tone} size={sizes.dialogIcon} isRound />
           <AppText variant="section" role="heading" isCentered>
@@ -70,6 +73,12 @@ export function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexGrow: 0, marginHorizontal: spacing.xl, marginVertical: spacing.xxxl, borderRadius: radius.sheet },
+  dialog: {
+    flexGrow: 0,
+    marginHorizontal: spacing.xl,
+    marginVertical: spacing.xxxl,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+  },
   content: { gap: spacing.xl, padding: spacing.xl },
 });

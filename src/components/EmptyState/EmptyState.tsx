@@ -28,11 +28,12 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           {message}
         </AppText>
       </Column>
-      {action && <Button isCompact {...action} />}
+      {action && <Button isCompact style={styles.action} {...action} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  state: { alignItems: 'center', paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+  action: { minWidth: sizes.stateIcon },
 });

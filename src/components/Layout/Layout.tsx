@@ -9,11 +9,11 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Row({ gap = 'md', isFlexible, style, ...props }: LayoutProps) {
-  return <View {...props} style={[styles.row, { gap: spacing[gap] }, isFlexible && layoutStyles.flexible, style]} />;
+  return <View {...props} style={[styles.row, gapStyles[gap], isFlexible && layoutStyles.flexible, style]} />;
 }
 
 export function Column({ gap = 'md', isFlexible, style, ...props }: LayoutProps) {
-  return <View {...props} style={[{ gap: spacing[gap] }, isFlexible && layoutStyles.flexible, style]} />;
+  return <View {...props} style={[gapStyles[gap], isFlexible && layoutStyles.flexible, style]} />;
 }
 
 export const layoutStyles = StyleSheet.create({
@@ -23,5 +23,7 @@ export const layoutStyles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   topAligned: { alignItems: 'flex-start' },
 });
+
+const gapStyles = StyleSheet.create(Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' } });

@@ -10,6 +10,9 @@ import { Icon, type IconName } from '../Icon/Icon';
 import { IconTile } from '../IconTile/IconTile';
 import { Column, Row } from '../Layout/Layout';
 
+/** Below this width, at the phone's text size, a chip beside the text would leave too little room for it. */
+const INLINE_CHIP_WIDTH = 350;
+
 export interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -17,15 +20,19 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon. */
   leading?: ReactNode;
+  /** A status chip. It replaces the chevron, and moves below the text in a narrow row. */
+  chip?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?(): void;
 }
 
-/** A row of a RowGroup or a Sheet. With large text, nothing is truncated and `trailing` moves below the text. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
-  const chevron = onPress && trailing === undefined && <Icon name="chevron-forward" />;
+/** A row of a RowGroup or a Sheet. Large text is not truncated. */
+export function ListRow({ title, subtitle, icon, tone, leading, chip, trailing, onPress }: ListRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isNarrow = width / fontScale < INLINE_CHIP_WIDTH;
+  const chevron = onPress && <Icon name="chevron-forward" />;
   const content = (
     <Row style={styles.row}>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -38,10 +45,10 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
             {subtitle}
           </AppText>
         ) : null}
-        {hasLargeText && trailing ? <Row>{trailing}</Row> : null}
+        {isNarrow && chip ? <Row style={styles.stackedChip}>{chip}</Row> : null}
       </Column>
-      {!hasLargeText && trailing}
-      {chevron}
+      {!isNarrow && chip}
+      {chip === undefined && (trailing ?? chevron)}
     </Row>
   );
 
@@ -78,5 +85,6 @@ export function RowGroup({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  stackedChip: { marginTop: spacing.xs },
   divider: { height: 1, marginHorizontal: spacing.lg },
 });

@@ -20,7 +20,9 @@ export function OwnerContact({ name, phone, unitLabels }: OwnerContactProps) {
     <CardRow
       leading={<InitialsAvatar name={name} />}
       title={name}
-      subtitle={[unitLabels.map(isolateLtr).join(', '), phone && formatPhone(phone)].filter(Boolean).join('\n')}
+      subtitle={[unitLabels.map(isolateLtr).join(t('common.listSeparator')), phone && formatPhone(phone)]
+        .filter(Boolean)
+        .join('\n')}
       trailing={
         phone ? <RoundButton icon="call" label={t('common.call', { name })} onPress={() => callNumber(phone)} /> : null
       }

@@ -14,6 +14,7 @@ import { Card } from '../Card/Card';
 import { EmptyState, type EmptyStateProps } from '../EmptyState/EmptyState';
 import { Column } from '../Layout/Layout';
 import { QueryFallback } from '../QueryState/QueryFallback';
+import type { SkeletonShape } from '../QueryState/Skeleton';
 import { BandExtension } from '../Screen/TitleBar';
 import { useRefreshControl } from '../Screen/useRefreshControl';
 
@@ -28,6 +29,7 @@ export interface QueryListProps<Item> {
   header?: ReactNode;
   /** For a list below a TitleBar whose content starts with a card. */
   hasOverlap?: boolean;
+  skeletonShape?: SkeletonShape;
 }
 
 /** Screens stay mounted behind others, so a list that went stale meanwhile refetches when it is shown again. */
@@ -62,6 +64,7 @@ export function QueryList<Item extends { id: string }>({
   isFiltered,
   header,
   hasOverlap = false,
+  skeletonShape,
 }: QueryListProps<Item>) {
   const { bottom } = useSafeAreaInsets();
   useRefetchOnFocus(query);
@@ -84,7 +87,7 @@ export function QueryList<Item extends { id: string }>({
           {header}
         </Column>
       }
-      ListEmptyComponent={query.data ? emptyCard : <QueryFallback query={query} />}
+      ListEmptyComponent={query.data ? emptyCard : <QueryFallback query={query} shape={skeletonShape} />}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       refreshControl={useRefreshControl(query.refetch, hasOverlap)}

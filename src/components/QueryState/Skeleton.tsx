@@ -6,9 +6,9 @@ import { radius, sizes, spacing, useAppTheme } from '@/theme';
 import { Card } from '../Card/Card';
 import { Column, Row } from '../Layout/Layout';
 
-export type SkeletonShape = 'rows' | 'detail';
+export type SkeletonShape = 'rows' | 'detail' | 'photos';
 
-const ROW_COUNTS = { rows: 4, detail: 2 };
+const ROW_COUNTS = { rows: 4, detail: 2, photos: 2 };
 
 export function Skeleton({ shape }: { shape: SkeletonShape }) {
   const fill = { backgroundColor: useAppTheme().palette.field };
@@ -23,8 +23,9 @@ export function Skeleton({ shape }: { shape: SkeletonShape }) {
       )}
       {Array.from({ length: ROW_COUNTS[shape] }, (_, index) => (
         <Card key={index}>
+          {shape === 'photos' && <View style={[styles.block, fill]} />}
           <Row>
-            <View style={[styles.tile, fill]} />
+            {shape !== 'photos' && <View style={[styles.tile, fill]} />}
             <Column gap="sm" isFlexible>
               <View style={[styles.title, fill]} />
               <View style={[styles.subtitle, fill]} />

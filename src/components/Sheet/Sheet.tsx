@@ -18,7 +18,12 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
 
   return (
     <Overlay label={title} placement="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, { marginTop: top + spacing.xl, backgroundColor: palette.card }]}>
+      <View
+        style={[
+          styles.sheet,
+          { marginTop: top + spacing.xl, backgroundColor: palette.card, borderColor: palette.divider },
+        ]}
+      >
         <Row style={styles.header}>
           <AppText variant="section" role="heading" style={layoutStyles.flexible}>
             {title}
@@ -37,7 +42,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
+  sheet: { flexShrink: 1, borderTopWidth: 1, borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
   header: { padding: spacing.lg, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

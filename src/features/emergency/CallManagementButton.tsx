@@ -11,7 +11,7 @@ export function CallManagementButton() {
   if (!contact) return null;
   return (
     <Button
-      variant="success"
+      variant="secondary"
       icon="call"
       label={t('emergency.callManagement')}
       onPress={() => callNumber(contact.number)}

@@ -47,7 +47,13 @@ function ContactForm({ contact }: { contact?: EmergencyContact }) {
       submitLabel={t('common.save')}
     >
       <FormCard>
-        <TextField control={form.control} name="label" label={t('emergency.editor.label')} autoFocus={!contact} />
+        <TextField
+          control={form.control}
+          name="label"
+          icon="text-outline"
+          label={t('emergency.editor.label')}
+          autoFocus={!contact}
+        />
         <TextField
           control={form.control}
           name="number"

@@ -17,7 +17,13 @@ export function FeedbackListScreen() {
       <QueryList
         hasOverlap
         query={query}
-        empty={{ icon: 'chatbubbles', title: t('feedback.emptyTitle'), message: t('feedback.emptyMessage'), action }}
+        empty={{
+          icon: 'chatbubbles',
+          tone: 'warning',
+          title: t('feedback.emptyTitle'),
+          message: t('feedback.emptyMessage'),
+          action,
+        }}
         renderRow={(feedback) => (
           <FeedbackCard feedback={feedback} onPress={() => router.push(`/feedback/${feedback.id}`)} />
         )}

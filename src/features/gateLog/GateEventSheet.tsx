@@ -32,7 +32,7 @@ function EventDetails({ event }: { event: GateEvent }) {
       {unitLabel ? <LabelledValue label={t('common.unit')} value={isolateLtr(unitLabel)} /> : null}
       <LabelledValue label={t('guard.records.guard')} value={guardName || t('guard.records.deletedAccount')} />
       <LabelledValue label={t('guard.records.method')} value={t(`guard.records.methods.${method}`)} />
-      {manualReason ? <LabelledValue label={t('guard.manual.reason')} value={manualReason} /> : null}
+      {manualReason ? <LabelledValue label={t('guard.manual.reason')} value={isolateName(manualReason)} /> : null}
       {gatePass?.validTo ? (
         <LabelledValue label={t('guard.records.passEnd')} value={formatDayAndTime(gatePass.validTo, now)} />
       ) : null}

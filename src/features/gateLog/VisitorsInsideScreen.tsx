@@ -32,7 +32,7 @@ function VisitorRow({ entry, onPress }: { entry: GateEvent; onPress(): void }) {
       tone={tone}
       title={formatHolderName(entry)}
       subtitle={`${party}\n${timing}`}
-      trailing={<StatusChip tone={tone} label={t(overstayStart ? 'guard.inside.overstay' : 'guard.inside.present')} />}
+      chip={<StatusChip tone={tone} label={t(overstayStart ? 'guard.inside.overstay' : 'guard.inside.present')} />}
       onPress={onPress}
     />
   );

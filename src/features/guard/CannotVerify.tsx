@@ -16,7 +16,7 @@ export function CannotVerify({ wasRecording, onRetry, onClose }: CannotVerifyPro
     <>
       <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
       <CallManagementButton />
-      <Button variant="secondary" icon="scan" label={t('guard.scanAnother')} onPress={onClose} />
+      <Button variant="text" icon="scan" label={t('guard.scanAnother')} onPress={onClose} />
     </>
   );
 

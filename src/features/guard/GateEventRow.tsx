@@ -31,7 +31,7 @@ export function GateEventRow({ event, time, onPress }: { event: GateEvent; time:
       tone={tone}
       title={formatHolderName(event)}
       subtitle={holder ? `${holder}\n${timing}` : timing}
-      trailing={<StatusChip tone={tone} label={label} />}
+      chip={<StatusChip tone={tone} label={label} />}
       onPress={onPress}
     />
   );

@@ -40,7 +40,7 @@ export function ManualEntryScreen() {
           name="manualReason"
           icon="chatbox-outline"
           label={t('guard.manual.reason')}
-          placeholder={t('guard.manual.reasonHint')}
+          hint={t('guard.manual.reasonHint')}
           onSubmit={form.submit}
         />
       </FormCard>

@@ -19,7 +19,7 @@ export function MoreScreen() {
             icon="home"
             tone="success"
             title={t('account.units.title')}
-            subtitle={units.map((unit) => isolateLtr(unit.label)).join(', ')}
+            subtitle={units.map((unit) => isolateLtr(unit.label)).join(t('common.listSeparator'))}
             onPress={() => router.push('/units')}
           />
           <ListRow

@@ -38,6 +38,7 @@ function RequestList({ unitId }: { unitId: string }) {
       footer={!hasNoRequests && <Button icon="add" label={t('maintenance.newRequest')} onPress={openForm} />}
     >
       <QueryList
+        hasOverlap={hasNoRequests}
         query={query}
         header={!hasNoRequests && filter}
         isFiltered={status !== undefined}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { InboxEntry } from '@/api/services/notifications';
 import { AppText } from '@/components/AppText/AppText';
+import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { IconTile } from '@/components/IconTile/IconTile';
 import { Column, Row } from '@/components/Layout/Layout';
@@ -52,26 +53,25 @@ export function InboxScreen() {
     if (path) router.push(path);
   }
 
-  const buttons = (
-    <Row gap="sm">
-      {countUnread(query.data) > 0 && (
-        <RoundButton
-          icon="checkmark-done"
-          variant="overlay"
-          label={t('notifications.readAll')}
-          onPress={readAll.mutate}
-        />
-      )}
-      <RoundButton
-        icon="settings"
-        variant="overlay"
-        label={t('account.profile.notifications')}
-        onPress={() => router.push('/notification-settings')}
-      />
-    </Row>
+  const settingsButton = (
+    <RoundButton
+      icon="settings"
+      variant="overlay"
+      label={t('account.profile.notifications')}
+      onPress={() => router.push('/notification-settings')}
+    />
+  );
+  const readAllButton = countUnread(query.data) > 0 && (
+    <Button
+      variant="secondary"
+      isCompact
+      icon="checkmark-done"
+      label={t('notifications.readAll')}
+      onPress={readAll.mutate}
+    />
   );
   return (
-    <ListScreen title={t('notifications.title')} trailing={buttons}>
+    <ListScreen title={t('notifications.title')} trailing={settingsButton} footer={readAllButton}>
       <QueryList
         hasOverlap
         query={query}

@@ -27,14 +27,14 @@ const FILTERS = {
 type FilterName = keyof typeof FILTERS;
 
 function PersonRow({ person, onPress }: { person: Person; onPress(): void }) {
-  const unitLabels = person.units.map((unit) => isolateLtr(unit.label)).join(', ');
+  const unitLabels = person.units.map((unit) => isolateLtr(unit.label)).join(t('common.listSeparator'));
 
   return (
     <CardRow
       leading={<InitialsAvatar name={person.fullName} />}
       title={person.fullName}
       subtitle={joinDetails(t(`account.roles.${person.role}`), unitLabels)}
-      trailing={person.status === 'approved' ? undefined : <UserStatusChip status={person.status} />}
+      chip={person.status === 'approved' ? undefined : <UserStatusChip status={person.status} />}
       onPress={onPress}
     />
   );

@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen/Screen';
 import { useAccountQuery } from '@/hooks/queries/account';
 import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { formatPhone, isolateLtr } from '@/utils/text';
+import { formatPhone, isolateLtr, isolateName } from '@/utils/text';
 
 import { RegistrationForm } from './RegistrationForm';
 
@@ -62,7 +62,7 @@ export function AccountStatusScreen() {
       {registration && (
         <RowGroup>
           {status === 'rejected' && (
-            <LabelledValue label={t('account.status.reason')} value={registration.rejectionReason} />
+            <LabelledValue label={t('account.status.reason')} value={isolateName(registration.rejectionReason)} />
           )}
           <LabelledValue label={t('common.fullName')} value={fullName} />
           <LabelledValue label={t('common.phone')} value={formatPhone(phone)} />

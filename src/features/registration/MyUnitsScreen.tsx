@@ -12,7 +12,7 @@ import { useAccount, useSelectedUnit } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { selectUnit } from '@/redux/slices/session';
 import { useAppDispatch } from '@/redux/store';
-import { isolateLtr } from '@/utils/text';
+import { isolateLtr, isolateName } from '@/utils/text';
 
 /** `registrations` is newest first. Only the latest one of each unit counts. */
 function listOpenRegistrations(registrations: Registration[]): Registration[] {
@@ -32,8 +32,8 @@ function RegistrationRow({ registration }: { registration: Registration }) {
       icon={isPending ? 'hourglass' : 'close-circle'}
       tone={tone}
       title={isolateLtr(registration.unitLabel)}
-      subtitle={isPending ? t('account.units.awaiting') : registration.rejectionReason}
-      trailing={<StatusChip tone={tone} label={t(isPending ? 'account.units.pending' : 'account.units.rejected')} />}
+      subtitle={isPending ? t('account.units.awaiting') : isolateName(registration.rejectionReason)}
+      chip={<StatusChip tone={tone} label={t(isPending ? 'account.units.pending' : 'account.units.rejected')} />}
     />
   );
 }
@@ -61,7 +61,7 @@ export function MyUnitsScreen() {
           icon="home"
           title={isolateLtr(unit.label)}
           subtitle={t('account.units.address', { building: unit.building, number: unit.number })}
-          trailing={unit.id === selectedUnit?.id && <StatusChip tone="primary" label={t('account.units.current')} />}
+          chip={unit.id === selectedUnit?.id && <StatusChip tone="primary" label={t('account.units.current')} />}
           onPress={() => dispatch(selectUnit(unit.id))}
         />
       ))}

@@ -13,7 +13,7 @@ import { formatAge } from '@/utils/compoundTime';
 import { formatPhone, isolateLtr, isolateName, joinDetails } from '@/utils/text';
 
 export function formatOwnerNames({ ownerNames = [] }: Registration): string {
-  return ownerNames.map(isolateName).join(', ');
+  return ownerNames.map(isolateName).join(t('common.listSeparator'));
 }
 
 function UnitChip({ registration }: { registration: Registration }) {

@@ -71,6 +71,7 @@ export function RentalsScreen() {
     <ListScreen title={t('rentals.title')} trailing={isBrowsing && priceButton} footer={!isBrowsing && newButton}>
       <QueryList
         hasOverlap
+        skeletonShape="photos"
         query={query}
         header={header}
         isFiltered={isBrowsing && (bedroomCount !== undefined || priceRange !== undefined)}

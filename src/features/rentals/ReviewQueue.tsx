@@ -17,6 +17,7 @@ export function ReviewQueue() {
 
   return (
     <QueryList
+      skeletonShape="photos"
       query={useListingsQuery({ status })}
       header={<FilterChips options={options} value={status} onChange={setStatus} />}
       isFiltered={status !== 'pending'}

@@ -41,7 +41,7 @@ function ReviewActions({ listing }: { listing: Listing }) {
   return (
     <Row>
       <Button
-        variant="dangerOutline"
+        variant="secondary"
         label={rejectLabel}
         onPress={() => setIsRejecting(true)}
         style={layoutStyles.flexible}

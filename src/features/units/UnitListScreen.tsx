@@ -14,7 +14,7 @@ import { t } from '@/i18n';
 import { isolateLtr, isolateName, joinDetails } from '@/utils/text';
 
 function UnitRow({ unit }: { unit: ManagedUnit }) {
-  const ownerNames = unit.owners.map((owner) => isolateName(owner.fullName)).join(', ');
+  const ownerNames = unit.owners.map((owner) => isolateName(owner.fullName)).join(t('common.listSeparator'));
   const contactName = unit.contactName && isolateName(unit.contactName);
 
   return (
@@ -23,7 +23,7 @@ function UnitRow({ unit }: { unit: ManagedUnit }) {
       tone={ownerNames ? 'success' : 'neutral'}
       title={isolateLtr(unit.label)}
       subtitle={ownerNames || joinDetails(t('administration.units.noOwner'), contactName)}
-      trailing={unit.tenants.length ? <StatusChip tone="violet" label={t('administration.units.rented')} /> : undefined}
+      chip={unit.tenants.length ? <StatusChip tone="violet" label={t('administration.units.rented')} /> : undefined}
       onPress={() => router.push(`/staff/units/${unit.id}`)}
     />
   );

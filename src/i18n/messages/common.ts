@@ -66,6 +66,7 @@ export const common = defineMessages(
       minutes: '{{count}} min',
       hours: '{{count}} h',
     },
+    listSeparator: ', ',
     money: 'EGP {{amount}}',
     validation: {
       required: 'Fill this in.',
@@ -185,6 +186,7 @@ export const common = defineMessages(
       minutes: '{{count}} د',
       hours: '{{count}} س',
     },
+    listSeparator: '، ',
     money: '{{amount}} ج.م',
     validation: {
       required: 'أكمل هذه الخانة.',

@@ -36,7 +36,7 @@ export function PermitRow({ permit }: { permit: GatePass }) {
       tone={status === 'active' || permit.isInside ? 'primary' : 'neutral'}
       title={permit.holderName}
       subtitle={subtitle}
-      trailing={<PassStatusChip pass={permit} />}
+      chip={<PassStatusChip pass={permit} />}
       onPress={() => router.push(`/permits/${permit.id}`)}
     />
   );

@@ -19,7 +19,7 @@ export function TenantRow({ tenant }: { tenant: Tenant }) {
       tone="violet"
       title={tenant.name}
       subtitle={t('gate.tenants.leaseUntil', { date: formatDate(tenant.leaseEnd) })}
-      trailing={<PassStatusChip pass={tenant.gatePass} />}
+      chip={<PassStatusChip pass={tenant.gatePass} />}
       onPress={() => router.push(`/tenants/${tenant.id}`)}
     />
   );

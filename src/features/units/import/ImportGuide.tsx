@@ -37,7 +37,7 @@ export function ColumnGuide() {
               icon={icon}
               tone={tone}
               title={t(`administration.import.columns.${name}`)}
-              trailing={<StatusChip tone={tone} label={label} />}
+              chip={<StatusChip tone={tone} label={label} />}
             />
           );
         })}

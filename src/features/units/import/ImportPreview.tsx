@@ -48,7 +48,7 @@ function ImportSummary({ fileName, report }: ImportPreviewProps) {
     ['updated', report.updatedUnits.length],
     ['unchanged', report.unchangedCount],
   ] as const;
-  const ignoredNames = report.ignoredColumns.map(isolateName).join(', ');
+  const ignoredNames = report.ignoredColumns.map(isolateName).join(t('common.listSeparator'));
 
   return (
     <Column>
@@ -101,7 +101,7 @@ function PreviewRow({ item }: { item: PreviewItem }) {
       tone={tone}
       title={isolateLtr(label)}
       subtitle={[contactName, contactPhone && formatPhone(contactPhone)].filter(Boolean).join('\n')}
-      trailing={<StatusChip tone={tone} label={t(`administration.import.${item.kind}Chip`)} />}
+      chip={<StatusChip tone={tone} label={t(`administration.import.${item.kind}Chip`)} />}
     />
   );
 }
