@@ -3,7 +3,6 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ListQuery } from '@/hooks/queries/shared';
 import { t } from '@/i18n';
@@ -15,6 +14,7 @@ import { EmptyState, type EmptyStateProps } from '../EmptyState/EmptyState';
 import { Column } from '../Layout/Layout';
 import { QueryFallback } from '../QueryState/QueryFallback';
 import type { SkeletonShape } from '../QueryState/Skeleton';
+import { useContentBottomInset } from '../Screen/BottomInsetScope';
 import { BandExtension } from '../Screen/TitleBar';
 import { useRefreshControl } from '../Screen/useRefreshControl';
 
@@ -66,7 +66,7 @@ export function QueryList<Item extends { id: string }>({
   hasOverlap = false,
   skeletonShape,
 }: QueryListProps<Item>) {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useContentBottomInset();
   useRefetchOnFocus(query);
   const noMatch = { icon: 'search', title: t('common.noMatchTitle'), message: t('common.noMatchMessage') } as const;
   const emptyCard = (

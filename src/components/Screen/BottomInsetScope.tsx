@@ -1,11 +1,16 @@
-import type { PropsWithChildren } from 'react';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, type PropsWithChildren, use } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** With `isConsumed`, children read a bottom inset of 0, because a tab bar or footer below them applies it. */
+const IsInsetConsumedContext = createContext(false);
+
+/** Set `isConsumed` when a tab bar or footer below `children` applies the bottom inset. */
 export function BottomInsetScope({ isConsumed, children }: PropsWithChildren<{ isConsumed: boolean }>) {
-  const insets = useSafeAreaInsets();
+  const isConsumedByAncestor = use(IsInsetConsumedContext);
+  return <IsInsetConsumedContext value={isConsumed || isConsumedByAncestor}>{children}</IsInsetConsumedContext>;
+}
 
-  return (
-    <SafeAreaInsetsContext value={isConsumed ? { ...insets, bottom: 0 } : insets}>{children}</SafeAreaInsetsContext>
-  );
+/** The bottom inset of scrolled content. An overlay covers the bars, so it reads useSafeAreaInsets instead. */
+export function useContentBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(IsInsetConsumedContext) ? 0 : bottom;
 }

@@ -1,12 +1,12 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useAppTheme } from '@/theme';
 
 import { Column, layoutStyles } from '../Layout/Layout';
 
+import { useContentBottomInset } from './BottomInsetScope';
 import { ScreenFooter } from './ScreenFooter';
 import { BandExtension, TitleBar, type TitleBarProps } from './TitleBar';
 import { useRefreshControl } from './useRefreshControl';
@@ -27,7 +27,7 @@ export function Screen({
   ...titleBar
 }: PropsWithChildren<ScreenProps>) {
   const { palette } = useAppTheme();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useContentBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const padding = { paddingTop: hasOverlap ? 0 : spacing.lg, paddingBottom: spacing.xl + (footer ? 0 : bottom) };
 
