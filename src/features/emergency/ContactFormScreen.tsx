@@ -28,6 +28,7 @@ function ContactForm({ contact }: { contact?: EmergencyContact }) {
   const update = useUpdateEmergencyContactMutation();
   const form = useSubmitForm({
     schema: contactSchema,
+    isEditingRecord: contact !== undefined,
     defaultValues: {
       label: contact?.label ?? '',
       number: contact?.number ?? '',

@@ -28,7 +28,10 @@ export function DayPicker({ facility, value, onChange }: DayPickerProps) {
   const now = useCompoundNow();
   const rowWidth = useWindowDimensions().width - 2 * spacing.lg - spacing.sm;
   const minWidth = Math.max(sizes.touchTarget, rowWidth / VISIBLE_DAY_COUNT - spacing.xs);
-  const days = Array.from({ length: DAY_COUNT }, (_, index) => now.add(index, 'day'));
+  // Slots after midnight belong to the day on which the facility opened.
+  const isOpenSinceYesterday = facility.closeTime <= facility.openTime && now.format('HH:mm') < facility.closeTime;
+  const firstDay = isOpenSinceYesterday ? now.subtract(1, 'day') : now;
+  const days = Array.from({ length: DAY_COUNT }, (_, index) => firstDay.add(index, 'day'));
 
   return (
     <Card isFlush>

@@ -34,12 +34,15 @@ test('one tap admits the visitor and returns to the camera', async () => {
   expect(screen.queryByText('Karim Fathy')).not.toBeOnTheScreen();
 });
 
-test('the code that was just recorded is not scanned again at once', async () => {
+test('a recorded code that stays in view is not scanned again', async () => {
   const { api } = await openScanner();
   await showCode();
   await pressButton('Record entry');
 
-  await showCode();
+  for (let second = 0; second < 5; second += 1) {
+    await showCode();
+    await advanceTime(1_000);
+  }
 
   expect(api.listRequests('POST /scans')).toHaveLength(1);
 });

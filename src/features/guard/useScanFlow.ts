@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useRuntime';
 import { t } from '@/i18n';
 import { showErrorToast, showSuccessToast } from '@/utils/toasts';
 
-/** The code that was just handled is usually still in front of the camera when the result closes. */
+/** The code that was just handled is usually still in view, so it must leave for this long before it scans again. */
 const SAME_CODE_COOLDOWN_MS = 2_000;
 
 export type ScanState =
@@ -56,7 +56,11 @@ export function useScanFlow() {
 
   function checkCameraCode(payload: string): void {
     const { isLocked, lastPayload, cooldownEnd } = camera.current;
-    if (isLocked || (payload === lastPayload && Date.now() < cooldownEnd)) return;
+    if (isLocked) return;
+    if (payload === lastPayload && Date.now() < cooldownEnd) {
+      camera.current.cooldownEnd = Date.now() + SAME_CODE_COOLDOWN_MS;
+      return;
+    }
     camera.current.lastPayload = payload;
     checkPass({ payload });
   }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
+import { CardRow, ListRow, RowGroup } from '@/components/ListRow/ListRow';
 import { Screen } from '@/components/Screen/Screen';
 import { ProfileRow, SettingsRows } from '@/features/profile';
 import { useAccount } from '@/hooks/useAccount';
@@ -30,6 +30,14 @@ export function MoreScreen() {
             onPress={() => router.push('/tenants')}
           />
         </RowGroup>
+      )}
+      {role === 'guard' && (
+        <CardRow
+          icon="call"
+          tone="danger"
+          title={t('home.tiles.emergency')}
+          onPress={() => router.push('/emergency')}
+        />
       )}
       <SettingsRows />
     </Screen>

@@ -25,6 +25,7 @@ function AnnouncementEditor({ announcement }: { announcement: Announcement }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useSubmitForm({
     schema: announcementSchema,
+    isEditingRecord: true,
     defaultValues: getDefaultValues(useCompoundNow(), announcement),
     async onSubmit({ body }) {
       await update.mutateAsync({ id: announcement.id, ...body });
@@ -36,7 +37,7 @@ function AnnouncementEditor({ announcement }: { announcement: Announcement }) {
   function withdrawAnnouncement() {
     withdrawal.mutate(announcement.id, {
       onSuccess() {
-        form.reset();
+        form.reset(undefined, { keepDirtyValues: false });
         showSuccessToast(t('news.editor.withdrawn'));
         goBack();
       },

@@ -1,5 +1,12 @@
 import { buildAnnouncement } from '../../../dev/api/resources/news';
-import { chooseOption, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  chooseOption,
+  createTestApp,
+  pressButton,
+  screen,
+  typeText,
+} from '../../../dev/testing/renderApp';
 
 async function openWithNews(announcement = buildAnnouncement(), role: 'owner' | 'staff' = 'owner', path = '/') {
   const app = createTestApp({ role });
@@ -70,4 +77,17 @@ test('a withdrawn announcement leaves the list', async () => {
   await pressButton('Withdraw');
 
   expect(await screen.findByText('No news yet')).toBeOnTheScreen();
+});
+
+test("saving an edit keeps a colleague's change to another field", async () => {
+  const { api, sockets } = await openWithNews(buildAnnouncement(), 'staff', '/staff/announcements');
+  await pressButton(/Water off/);
+  await typeText('Title', 'Water off on Saturday');
+  Object.assign(api.news.announcements[0], { body: 'From 08:00.' });
+  sockets[0].announce(['announcements']);
+  await advanceTime(1_000);
+
+  await pressButton('Save');
+
+  expect(api.news.announcements[0]).toMatchObject({ title: 'Water off on Saturday', body: 'From 08:00.' });
 });

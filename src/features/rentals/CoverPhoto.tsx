@@ -9,8 +9,14 @@ import { brand, radius, sizes, spacing, useAppTheme } from '@/theme';
 
 const ASPECT_RATIO = 16 / 10;
 
+interface CoverPhotoProps {
+  photoKeys: string[];
+  index?: number;
+  variant?: 'thumbnail' | 'full';
+}
+
 /** One of a listing's photos across the top of a card, with the number of photos. */
-export function CoverPhoto({ photoKeys, index = 0 }: { photoKeys: string[]; index?: number }) {
+export function CoverPhoto({ photoKeys, index = 0, variant = 'thumbnail' }: CoverPhotoProps) {
   const { tint } = useAppTheme().palette.tones.violet;
 
   if (photoKeys.length === 0) {
@@ -25,7 +31,7 @@ export function CoverPhoto({ photoKeys, index = 0 }: { photoKeys: string[]; inde
   }
   return (
     <View>
-      <PhotoImage photo={{ key: photoKeys[index] }} variant="full" style={styles.photo} />
+      <PhotoImage photo={{ key: photoKeys[index] }} variant={variant} style={styles.photo} />
       <Row aria-hidden gap="xs" style={styles.count}>
         <Icon name="images" size={sizes.smallIcon} color={brand.white} />
         <AppText variant="captionStrong" color={brand.white}>

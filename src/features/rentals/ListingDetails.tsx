@@ -28,7 +28,7 @@ function PhotoGallery({ photoKeys }: { photoKeys: string[] }) {
   return (
     <>
       <TouchableRipple role="button" aria-label={t('rentals.openPhotos')} onPress={() => setIsViewerOpen(true)}>
-        <CoverPhoto photoKeys={photoKeys} index={shownIndex} />
+        <CoverPhoto photoKeys={photoKeys} index={shownIndex} variant="full" />
       </TouchableRipple>
       {photos.length > 1 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>

@@ -85,7 +85,6 @@ export const common = defineMessages(
       min_value: 'This is too small.',
       max_value: 'This is too large.',
       invalid_phone: 'Enter a full phone number, like 0100 123 4567.',
-      make_aware: 'The clocks go back in this hour, so it happens twice. Choose another time.',
     },
     errors: {
       offline: 'You are offline. Connect and try again.',
@@ -205,7 +204,6 @@ export const common = defineMessages(
       min_value: 'هذه القيمة أقل من اللازم.',
       max_value: 'هذه القيمة أكبر من اللازم.',
       invalid_phone: 'اكتب رقم الهاتف كاملًا، مثل 01001234567.',
-      make_aware: 'تتكرر هذه الساعة بسبب تغيير التوقيت. اختر وقتًا آخر.',
     },
     errors: {
       offline: 'لا يوجد اتصال. اتصل بالإنترنت وحاول مرة أخرى.',

@@ -36,7 +36,7 @@ export const map = defineMessages(
   {
     title: 'الخريطة',
     search: 'ابحث عن مكان قريب',
-    noMatchMessage: 'جرّب رقم مبنى مثل B12، أو كلمة مثل صيدلية.',
+    noMatchMessage: 'جرّب رقم عمارة مثل B12، أو كلمة مثل صيدلية.',
     nearby: 'الأماكن القريبة',
     zoomIn: 'تكبير',
     zoomOut: 'تصغير',
@@ -61,7 +61,7 @@ export const map = defineMessages(
       sport: 'رياضة',
       park: 'حديقة',
       office: 'خدمات',
-      building: 'مبنى',
+      building: 'عمارة',
     },
     errors: {},
   },

@@ -42,6 +42,7 @@ function FacilityForm({ facility }: { facility?: Facility }) {
   const slotLengths = [...new Set([...USUAL_SLOT_MINUTES, slotMinutes])].sort((first, second) => first - second);
   const form = useSubmitForm({
     schema: facilitySchema,
+    isEditingRecord: facility !== undefined,
     defaultValues: {
       name: facility?.name ?? '',
       kind: facility?.kind ?? 'pool',

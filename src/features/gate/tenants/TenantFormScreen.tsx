@@ -30,6 +30,7 @@ function TenantForm({ unitId, tenant }: { unitId: string; tenant?: Tenant }) {
   const updateTenant = useUpdateTenantMutation();
   const form = useSubmitForm({
     schema: tenantSchema,
+    isEditingRecord: tenant !== undefined,
     defaultValues: {
       unitId,
       name: tenant?.name ?? '',
