@@ -19,6 +19,8 @@ from config.settings import INSTALLED_APPS, MIDDLEWARE  # noqa: E402
 INSTALLED_APPS += ["dev"]
 ROOT_URLCONF = "dev.urls"
 PUSH_SENDER = "dev.push.FakePushSender"
+# The fake sender prints each push. Celery would log that as a warning.
+CELERY_WORKER_REDIRECT_STDOUTS = False
 
 # The browser preview calls the API from another origin. A phone does not.
 MIDDLEWARE += ["corsheaders.middleware.CorsMiddleware"]

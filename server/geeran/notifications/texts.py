@@ -1,5 +1,6 @@
 """The title and body of each kind, for the inbox and for pushes. The Arabic is model-written."""
 
+from datetime import date
 from typing import NamedTuple
 
 from geeran.accounts.models import Language
@@ -73,6 +74,8 @@ def render_text(notification: Notification, language: str) -> NotificationText:
         body = MAINTENANCE_BODIES[parameters["status"]][is_arabic]
     else:
         title, body = TEMPLATES[notification.kind][is_arabic].split("|")
+    if "date" in parameters:
+        parameters = {**parameters, "date": f"{date.fromisoformat(parameters['date']):%d/%m}"}
     if is_arabic:
         # Isolates keep a Latin name or a unit label from reordering the sentence.
         parameters = {name: f"\u2068{value}\u2069" for name, value in parameters.items()}

@@ -5,8 +5,9 @@ from geeran.notifications.tests.support import create_notification
 from geeran.notifications.texts import render_text
 from tests.support import count_statements, get_refusal, get_results
 
-ALL_PARAMETERS = dict.fromkeys(["unit", "name", "subject", "title", "facility", "date", "time", "cost"], "value") | {
+ALL_PARAMETERS = dict.fromkeys(["unit", "name", "subject", "title", "facility", "time", "cost"], "value") | {
     "category": "plumbing",
+    "date": "2027-01-15",
     "status": "quoted",
 }
 
@@ -15,6 +16,12 @@ ALL_PARAMETERS = dict.fromkeys(["unit", "name", "subject", "title", "facility", 
 @pytest.mark.parametrize("kind", NotificationKind)
 def test_every_kind_has_a_text_that_uses_its_parameters(kind, language):
     assert "value" in render_text(Notification(kind=kind, parameters=ALL_PARAMETERS), language).body
+
+
+def test_date_reads_as_day_and_month():
+    notification = Notification(kind=NotificationKind.BOOKING_CANCELLED, parameters=ALL_PARAMETERS)
+
+    assert "on 15/01 at" in render_text(notification, "en").body
 
 
 def test_user_text_is_not_read_as_a_template(owner, owner_client):
