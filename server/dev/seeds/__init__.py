@@ -10,6 +10,7 @@ from dev.seeds.gate import seed_gate
 from dev.seeds.maintenance import seed_maintenance
 from dev.seeds.people import seed_people
 from dev.seeds.rentals import seed_rentals
+from geeran.notifications.models import Notification, NotificationKind
 
 
 @transaction.atomic
@@ -22,3 +23,7 @@ def seed_sample_compound() -> None:
     seed_facilities(people)
     seed_rentals(people)
     seed_emergency(people)
+
+    # Seeding notified the owners of a whole history at once. They have read all but the alert.
+    Notification.objects.update(push_due_at=None)
+    Notification.objects.exclude(kind=NotificationKind.ALERT_PUBLISHED).update(is_read=True)
