@@ -82,9 +82,9 @@ if S3_BUCKET := env.str("S3_BUCKET", default=""):
 REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # A consumer's read blocks for 5 s, which is also redis-py's default timeout.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}], "prefix": REDIS_KEY_PREFIX},
+        # The default layer takes a Redis connection per joining or leaving socket, and fails past 100 at once.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
     }
 }
 

@@ -11,8 +11,6 @@ from geeran.common.errors import RefusalError
 from geeran.notifications.live import get_role_group, get_user_group
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-# The channel layer forgets a group's members after a day, so the app reconnects before then.
-MAX_CONNECTION_SECONDS = 12 * 60 * 60
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 
@@ -35,19 +33,11 @@ class LiveUpdatesConsumer(AsyncWebsocketConsumer):
     """
 
     raw_token: str | None = None
-    deadline: "asyncio.Task[None] | None" = None
+    authentication_timer: "asyncio.Task[None]"
 
-    def schedule_close(self, delay_seconds: float) -> None:
-        async def close_later() -> None:
-            await asyncio.sleep(delay_seconds)
-            await self.close()
-
-        self.cancel_close()
-        self.deadline = asyncio.create_task(close_later())
-
-    def cancel_close(self) -> None:
-        if self.deadline:
-            self.deadline.cancel()
+    async def close_after_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self.close()
 
     async def send_resources(self, resources: list[str]) -> None:
         await self.send(json.dumps({"resources": resources}))
@@ -61,18 +51,18 @@ class LiveUpdatesConsumer(AsyncWebsocketConsumer):
         return bool(groups)
 
     async def connect(self) -> None:
+        self.authentication_timer = asyncio.create_task(self.close_after_timeout())
         await self.accept()
-        self.schedule_close(AUTHENTICATION_TIMEOUT_SECONDS)
 
     async def disconnect(self, code: int) -> None:
-        self.cancel_close()
+        self.authentication_timer.cancel()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.raw_token is not None:
             return
         self.raw_token = text_data or ""
         if await self.join_groups(self.raw_token):
-            self.schedule_close(MAX_CONNECTION_SECONDS)
+            self.authentication_timer.cancel()
             await self.send_resources([])
         else:
             await self.close(UNAUTHORIZED_CLOSE_CODE)
