@@ -73,3 +73,9 @@ captureScreen('guard-cannot-verify', {
   prepare: (page, messages) => checkPassId(page, messages, '0123456789'),
 });
 captureScreen('guard-today', { login: 'guard', path: '/guard/today' });
+captureScreen('guard-more', { login: 'guard', path: '/guard/more' });
+captureScreen('guard-emergency', {
+  login: 'guard',
+  path: '/guard/more',
+  prepare: (page, { home }) => getButton(page, home.tiles.emergency).click(),
+});
