@@ -38,7 +38,7 @@ def create_manual_entry(
         record_id=event.id,
         parameters={"name": holder_name, "unit": unit.label},
     )
-    publish_change("gate-events", user_ids=owner_ids, roles=[Role.STAFF])
+    publish_change("gate-events", user_ids=owner_ids, roles=[Role.STAFF, Role.GUARD])
     return event
 
 

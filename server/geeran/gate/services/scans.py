@@ -11,8 +11,9 @@ from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from geeran.accounts.models import Role, User
+from geeran.accounts.models import User
 from geeran.common.errors import CommonReason, RefusalError
+from geeran.common.jobs import enqueue_after_commit
 from geeran.gate.models import (
     DenialReason,
     Direction,
@@ -25,8 +26,9 @@ from geeran.gate.models import (
 )
 from geeran.gate.payloads import is_payload_authentic, parse_payload
 from geeran.gate.reasons import GateReason
+from geeran.gate.tasks import dispatch_movement
 from geeran.notifications.models import NotificationKind
-from geeran.notifications.services import notify_users, publish_change
+from geeran.notifications.services import notify_users
 
 ModelT = TypeVar("ModelT", bound=Model)
 
@@ -182,5 +184,5 @@ def record_direction(*, guard: User, event_id: UUID | str, direction: Direction)
     if event.direction is None:
         # Raised after the commit, so that the log keeps the denial.
         raise RefusalError(GateReason[str(event.reason).upper()])
-    publish_change("passes", "gate-events", user_ids=[event.gate_pass.issuer_id], roles=[Role.STAFF])
+    enqueue_after_commit(dispatch_movement, str(event.unit_id))
     return event

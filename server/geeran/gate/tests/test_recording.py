@@ -1,13 +1,16 @@
 from collections import Counter
 from datetime import timedelta
 from functools import partial
+from unittest.mock import patch
 
 import pytest
 
 from geeran.accounts.tests.factories import GuardFactory
 from geeran.gate.models import GateEvent
+from geeran.gate.tasks import dispatch_movement
 from geeran.gate.tests.support import record_scan, scan_and_record, scan_pass
 from geeran.notifications.models import Notification
+from geeran.units.tests.factories import create_owner
 from tests.support import count_statements, create_client, get_refusal, run_concurrently
 
 
@@ -15,6 +18,31 @@ def test_entry_notifies_the_issuer(owner, guard_client, permit):
     scan_and_record(guard_client, permit)
 
     assert Notification.objects.values_list("user", "kind").get() == (owner.id, "permit_used")
+
+
+@pytest.mark.parametrize("direction", ["in", "out"])
+def test_record_updates_the_owners_of_the_unit_staff_and_guards(
+    owner, unit, guard_client, permit, direction, django_capture_on_commit_callbacks
+):
+    co_owner = create_owner(unit)
+    create_owner()
+
+    with (
+        patch.object(dispatch_movement, "delay", dispatch_movement),
+        patch("geeran.notifications.tasks.send_live_event") as send_live_event,
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        scan_and_record(guard_client, permit, direction)
+
+    _, groups = send_live_event.call_args.args
+    assert set(groups) == {f"user.{owner.id}", f"user.{co_owner.id}", "role.staff", "role.guard"}
+
+
+def test_scan_and_record_enqueue_one_task(guard_client, permit, django_capture_on_commit_callbacks):
+    with django_capture_on_commit_callbacks() as callbacks:
+        scan_and_record(guard_client, permit)
+
+    assert len(callbacks) == 1
 
 
 def test_repeating_a_record_returns_the_first_result(guard_client, permit):
