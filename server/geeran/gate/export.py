@@ -54,7 +54,7 @@ COLUMNS = [
     "reason",
     "method",
     "manual_reason",
-    "guard__full_name",
+    "guard_name",
 ]
 
 
@@ -74,7 +74,7 @@ def format_event(event: Any, labels: dict[str | None, str]) -> list[object]:
         labels[event.reason or "ok"],
         labels[event.method],
         escape_formula(event.manual_reason),
-        escape_formula(event.guard__full_name),
+        escape_formula(event.guard_name),
     ]
 
 

@@ -122,9 +122,11 @@ class DenialReason(models.TextChoices):
 
 
 class GateEvent(Record):
-    """One scan, and the direction if the guard recorded one. It keeps the holder as the guard saw them."""
+    """One scan, and the direction if the guard recorded one. It keeps both names as they were at that time."""
 
     guard = models.ForeignKey(User, models.PROTECT, related_name="gate_events", db_index=False)
+    # Empty once the guard's account is deleted.
+    guard_name = models.TextField(default="", db_default="")
     method = models.TextField(choices=ScanMethod)
     reason = models.TextField(choices=DenialReason, null=True)
     direction = models.TextField(choices=Direction, null=True)

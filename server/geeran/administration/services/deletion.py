@@ -29,6 +29,7 @@ def match_registered_units(user: User) -> Q:
 
 
 def anonymize_gate_events(user: User) -> None:
+    user.gate_events.update(guard_name="")
     owner_passes = user.issued_passes.filter(kind=PassKind.OWNER)
     GateEvent.objects.filter(gate_pass__in=owner_passes).update(holder_name=None)
 

@@ -22,7 +22,7 @@ class PassStateSerializer(Serializer):
 class GateLogEntrySerializer(GateEventSerializer):
     """A gate event. Only staff receive the optional fields."""
 
-    guardName = serializers.CharField(source="guard.full_name", required=False)
+    guardName = serializers.CharField(source="guard_name", required=False)
     manualReason = serializers.CharField(source="manual_reason", required=False, allow_null=True)
     gatePass = PassStateSerializer(source="gate_pass", required=False, allow_null=True)
 

@@ -23,6 +23,7 @@ def create_manual_entry(
         raise RefusalError(UnitReason.UNKNOWN_UNIT, field="unitNumber")
     event = GateEvent.objects.create(
         guard=guard,
+        guard_name=guard.full_name,
         method=ScanMethod.MANUAL,
         direction=Direction.IN,
         unit=unit,

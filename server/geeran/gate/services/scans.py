@@ -79,12 +79,15 @@ def find_window_denial(gate_pass: GatePass, code_expires_at: datetime | None) ->
 
 
 def log_invalid_code(*, guard: User, method: ScanMethod) -> GateEvent:
-    return GateEvent.objects.create(guard=guard, method=method, reason=DenialReason.INVALID_CODE)
+    return GateEvent.objects.create(
+        guard=guard, guard_name=guard.full_name, method=method, reason=DenialReason.INVALID_CODE
+    )
 
 
 def log_scan(*, guard: User, method: ScanMethod, gate_pass: GatePass, code_expires_at: datetime | None) -> GateEvent:
     return GateEvent.objects.create(
         guard=guard,
+        guard_name=guard.full_name,
         method=method,
         reason=find_status_denial(gate_pass) or find_window_denial(gate_pass, code_expires_at),
         gate_pass=gate_pass,

@@ -17,7 +17,9 @@ from tests.support import count_statements, get_refusal, get_results
 
 
 def create_event(guard, holder_name, **fields):
-    return GateEvent.objects.create(guard=guard, method="qr", holder_name=holder_name, **fields)
+    return GateEvent.objects.create(
+        guard=guard, guard_name=guard.full_name, method="qr", holder_name=holder_name, **fields
+    )
 
 
 def list_names(client, path="/gate-events", **query):
@@ -96,6 +98,17 @@ def test_list_takes_two_statements(staff_client, guard_client, owner_client, uni
         scan_and_record(guard_client, create_permit(owner_client, unit))
 
     assert count_statements(lambda: staff_client.get(path)) == 2
+
+
+@pytest.mark.parametrize("path", ["/gate-events", "/gate-events/export"])
+def test_events_keep_the_name_that_the_guard_had(staff_client, guard_client, guard, unit, permit, path):
+    scan_pass(guard_client, permit)
+    scan_pass(guard_client, {"payload": "text"})
+    send_manual_entry(guard_client, unit)
+
+    assert guard_client.patch("/me", {"fullName": "Another Name"}).status_code == 200
+
+    assert staff_client.get(path).getvalue().decode().count(guard.full_name) == 3
 
 
 def test_export_is_utf8_with_a_byte_order_mark_and_compound_time(staff_client, guard):

@@ -34,7 +34,7 @@ class GateEventViewSet(ApiViewSet[GateEvent]):
 
     def get_queryset(self) -> QuerySet[GateEvent]:
         if self.user.role == Role.STAFF:
-            return GateEvent.objects.select_related("unit", "guard", "gate_pass__issuer")
+            return GateEvent.objects.select_related("unit", "gate_pass__issuer")
         return GateEvent.objects.select_related("unit").filter(created_at__gte=get_day_start(get_compound_today()))
 
     def get_serializer_class(self) -> type[Serializer]:
