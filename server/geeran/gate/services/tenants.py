@@ -7,7 +7,7 @@ from django.shortcuts import get_object_or_404
 from geeran.accounts.models import User
 from geeran.common.compound_time import get_compound_today, get_day_start
 from geeran.common.errors import RefusalError
-from geeran.gate.models import GatePass, PassKind, Tenant
+from geeran.gate.models import GatePass, PassKind, PassStatus, Tenant
 from geeran.gate.reasons import GateReason
 from geeran.gate.services.passes import generate_pass_id, generate_pass_secret, publish_pass_change, revoke_pass
 from geeran.units.selectors import lock_owned_unit
@@ -42,26 +42,45 @@ def create_tenant(*, owner: User, unit_id: UUID, name: str, phone: str, lease_st
     )
 
 
+def reissue_pass(gate_pass: GatePass) -> GatePass:
+    """Return a copy of `gate_pass` with a new ID and secret, which takes over its movements. Revoke the original."""
+    new_pass = GatePass.objects.create(
+        id=generate_pass_id(),
+        secret=generate_pass_secret(),
+        kind=gate_pass.kind,
+        issuer_id=gate_pass.issuer_id,
+        unit_id=gate_pass.unit_id,
+        holder_name=gate_pass.holder_name,
+        valid_from=gate_pass.valid_from,
+        valid_to=gate_pass.valid_to,
+        status=gate_pass.status,
+        last_entry_at=gate_pass.last_entry_at,
+        is_inside=gate_pass.is_inside,
+    )
+    # A scan with no direction stays behind, so that it cannot be recorded as an entry on the new pass.
+    gate_pass.events.exclude(direction=None).update(gate_pass=new_pass)
+    GatePass.objects.filter(id=gate_pass.id).update(status=PassStatus.REVOKED)
+    return new_pass
+
+
 @transaction.atomic
 def update_tenant(*, editor: User, tenant_id: UUID, changes: dict[str, str | date]) -> Tenant:
-    """Apply `changes`. New lease dates replace the pass secret, so the earlier QR code stops working."""
+    """Apply `changes`. New lease dates replace the pass, so the earlier QR code and typed ID both stop working."""
     tenants = Tenant.objects.select_related("gate_pass").select_for_update(no_key=True)
     tenant = get_object_or_404(tenants, id=tenant_id)
     earlier_lease = (tenant.lease_start, tenant.lease_end)
     for field_name, value in changes.items():
         setattr(tenant, field_name, value)
 
-    gate_pass = tenant.gate_pass
-    gate_pass.holder_name = tenant.name
-    # So a co-owner can take over the tenant of an owner who was disabled.
-    gate_pass.issuer = editor
     if (tenant.lease_start, tenant.lease_end) != earlier_lease:
-        gate_pass.valid_from, gate_pass.valid_to = compute_lease_window(
-            lease_start=tenant.lease_start, lease_end=tenant.lease_end
-        )
-        gate_pass.secret = generate_pass_secret()
+        window = compute_lease_window(lease_start=tenant.lease_start, lease_end=tenant.lease_end)
+        tenant.gate_pass = reissue_pass(tenant.gate_pass)
+        tenant.gate_pass.valid_from, tenant.gate_pass.valid_to = window
+    tenant.gate_pass.holder_name = tenant.name
+    # So a co-owner can take over the tenant of an owner who was disabled.
+    tenant.gate_pass.issuer = editor
+    tenant.gate_pass.save()
     tenant.save()
-    gate_pass.save()
     publish_pass_change(tenant.unit_id)
     return tenant
 

@@ -1,8 +1,8 @@
 import pytest
 
-from geeran.gate.tests.support import build_tenant_body, create_tenant, format_date, scan_pass
+from geeran.gate.tests.support import build_tenant_body, create_tenant, format_date, scan_and_record, scan_pass
 from geeran.units.tests.factories import create_owner
-from tests.support import count_statements, create_client, get_refusal
+from tests.support import count_statements, create_client, get_refusal, get_results
 
 
 @pytest.fixture
@@ -33,7 +33,39 @@ def test_invalid_lease_has_its_own_code(owner_client, unit, start_days, end_days
 def test_new_lease_dates_invalidate_the_earlier_code(owner_client, guard_client, tenant):
     owner_client.patch(f"/tenants/{tenant['id']}", {"leaseStart": format_date(-1)})
 
-    assert scan_pass(guard_client, tenant["gatePass"])["reason"] == "invalid_code"
+    assert scan_pass(guard_client, tenant["gatePass"])["reason"] == "revoked"
+
+
+def test_new_lease_dates_invalidate_the_earlier_typed_id(owner_client, guard_client, tenant):
+    owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)})
+
+    assert guard_client.post("/scans", {"passId": tenant["passId"]}).json()["reason"] == "revoked"
+
+
+def test_new_lease_dates_keep_the_movements(owner_client, guard_client, tenant):
+    entry = scan_and_record(guard_client, tenant["gatePass"]).json()
+
+    pass_id = owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)}).json()["passId"]
+
+    assert [movement["id"] for movement in get_results(owner_client.get(f"/passes/{pass_id}/movements"))] == [
+        entry["id"]
+    ]
+
+
+def test_tenant_inside_can_leave_on_the_earlier_code(owner_client, guard_client, tenant):
+    scan_and_record(guard_client, tenant["gatePass"])
+
+    owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)})
+
+    assert scan_and_record(guard_client, tenant["gatePass"], "out").json()["direction"] == "out"
+
+
+def test_new_lease_dates_do_not_undo_a_revocation_by_staff(owner_client, guard_client, staff_client, tenant):
+    staff_client.post(f"/gate-events/{scan_pass(guard_client, tenant['gatePass'])['id']}/revoke-pass")
+
+    updated_tenant = owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)}).json()
+
+    assert scan_pass(guard_client, updated_tenant["gatePass"])["reason"] == "revoked"
 
 
 def test_new_lease_dates_issue_a_valid_code(owner_client, guard_client, tenant):
