@@ -5,7 +5,8 @@ import unicodedata
 
 import phonenumbers
 
-DIGIT_TABLE = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬", "01234567890123456789.,")
+# Arabic-Indic, Persian and full-width digits, then the Arabic decimal and thousands separators.
+DIGIT_TABLE = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹０１２３４５６７８９٫٬", "0123456789" * 3 + ".,")
 # Direction marks, embeddings, isolates, the zero-width space and the byte order mark.
 INVISIBLE_CHARACTERS = re.compile("[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
 DEFAULT_PHONE_REGION = "EG"

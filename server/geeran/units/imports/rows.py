@@ -28,6 +28,7 @@ MAX_QUOTED_VALUE_LENGTH = 40
 PROTECTED_TEXT = re.compile(r"""="(.*)"|'([0-9+].*)""")
 WHOLE_DECIMAL = re.compile(r"([0-9]+)[.,]00?")
 SCIENTIFIC_NOTATION = re.compile(r"[0-9][.,][0-9]+E\+?[0-9]+|[0-9]E\+[0-9]+", re.IGNORECASE)
+EXPONENT_PARTS = re.compile(r"([1-9])[.,]([0-9]+)E\+?([0-9]{1,3})", re.IGNORECASE)
 FORMULA_ERROR = re.compile(r"#(REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|#+)")
 PLACEHOLDERS = {"-", "--", "–", "—", "n/a", "#n/a", "null", "none", "nan", "لا يوجد"}
 TOTAL_LABELS = {"total", "totals", "grand total", "الإجمالي", "الاجمالي", "المجموع"}
@@ -96,10 +97,23 @@ def convert_to_text(cell: object) -> str:
     return "" if text.lower() in PLACEHOLDERS else text
 
 
+def expand_exponent(text: str) -> str:
+    """Return 1.005550101E+09 as 1005550101. Return `text` unchanged unless it spells out every digit of an integer."""
+    match = EXPONENT_PARTS.fullmatch(normalize_digits(text))
+    if match is None:
+        return text
+    digits, digit_count = match[1] + match[2], int(match[3]) + 1
+    is_exact = len(digits.rstrip("0")) <= digit_count <= len(digits)
+    return digits[:digit_count] if is_exact else text
+
+
 def parse_cell(column: ImportColumn, cell: object) -> str:
     text = convert_to_text(cell)
+    # Not in an address, where 1.20E+02 can be what a spreadsheet made of the label 12E1.
+    if column == ImportColumn.PHONE:
+        text = expand_exponent(text)
     is_date = isinstance(cell, date | time | timedelta)
-    if is_date or SCIENTIFIC_NOTATION.fullmatch(text) or FORMULA_ERROR.fullmatch(text):
+    if is_date or SCIENTIFIC_NOTATION.fullmatch(normalize_digits(text)) or FORMULA_ERROR.fullmatch(text):
         raise BadCellError(column, BadRowCause.CONVERTED, text)
     try:
         return str(FIELDS[column].run_validation(text))
