@@ -1200,8 +1200,8 @@ paths:
   /gate-events/{id}/revoke-pass:
     post:
       operationId: gate_events_revoke_pass_create
-      description: A view validates, calls a service and serializes. get_queryset()
-        returns what the caller may see.
+      description: Revokes the visitor permit or tenant pass of the event, and notifies
+        its issuer.
       parameters:
       - in: path
         name: id
@@ -4568,6 +4568,8 @@ components:
           - registration_rejected
           - co_owner_added
           - permit_used
+          - permit_revoked
+          - tenant_pass_revoked
           - manual_entry
           - maintenance_updated
           - feedback_replied
@@ -4576,7 +4578,7 @@ components:
           - listing_rejected
           - booking_cancelled
           type: string
-          x-spec-enum-id: 6c90447b59e0a11e
+          x-spec-enum-id: 5becbd75c0d93528
         recordId:
           type: string
         title:
@@ -4609,6 +4611,8 @@ components:
             - registration_rejected
             - co_owner_added
             - permit_used
+            - permit_revoked
+            - tenant_pass_revoked
             - manual_entry
             - maintenance_updated
             - feedback_replied
@@ -4617,8 +4621,8 @@ components:
             - listing_rejected
             - booking_cancelled
             type: string
-            x-spec-enum-id: 6c90447b59e0a11e
-          maxItems: 11
+            x-spec-enum-id: 5becbd75c0d93528
+          maxItems: 13
       required:
       - mutedKinds
     NotificationSettingsRequest:
@@ -4632,6 +4636,8 @@ components:
             - registration_rejected
             - co_owner_added
             - permit_used
+            - permit_revoked
+            - tenant_pass_revoked
             - manual_entry
             - maintenance_updated
             - feedback_replied
@@ -4640,8 +4646,8 @@ components:
             - listing_rejected
             - booking_cancelled
             type: string
-            x-spec-enum-id: 6c90447b59e0a11e
-          maxItems: 11
+            x-spec-enum-id: 5becbd75c0d93528
+          maxItems: 13
       required:
       - mutedKinds
     OwnerCode:

@@ -13,6 +13,8 @@ class NotificationKind(models.TextChoices):
     REGISTRATION_REJECTED = "registration_rejected"  # registration; unit
     CO_OWNER_ADDED = "co_owner_added"  # the new owner; name, unit
     PERMIT_USED = "permit_used"  # pass; name
+    PERMIT_REVOKED = "permit_revoked"  # pass; name
+    TENANT_PASS_REVOKED = "tenant_pass_revoked"  # tenant; name
     MANUAL_ENTRY = "manual_entry"  # gate event; name, unit
     MAINTENANCE_UPDATED = "maintenance_updated"  # request; category, status, cost (empty before a quote)
     FEEDBACK_REPLIED = "feedback_replied"  # feedback; subject

@@ -28,6 +28,14 @@ TEMPLATES: dict[str, tuple[str, str]] = {
         "تمت إضافة مالك شريك|تمت إضافة {name} إلى الوحدة {unit}. أبلغ الإدارة إن كان هذا خطأ.",
     ),
     Kind.PERMIT_USED: ("Your visitor is here|{name} has entered the compound.", "وصل زائرك|تم تسجيل دخول {name}."),
+    Kind.PERMIT_REVOKED: (
+        "Permit revoked|Management revoked the permit of {name}.",
+        "تم إلغاء التصريح|ألغت الإدارة تصريح زيارة {name}.",
+    ),
+    Kind.TENANT_PASS_REVOKED: (
+        "Tenant pass revoked|Management revoked the pass of {name}.",
+        "تم إلغاء تصريح المستأجر|ألغت الإدارة تصريح {name}.",
+    ),
     Kind.MANUAL_ENTRY: (
         "Entry without a pass|The guard let {name} in for unit {unit}.",
         "دخول دون تصريح|سمح الأمن بدخول {name} إلى الوحدة {unit}.",

@@ -16,6 +16,8 @@ export type Topic = keyof typeof TOPICS;
 /** `path` is the screen that a tap opens, with {id} for the record's ID. */
 const KINDS: Record<NotificationKind, { topic: Topic; path?: string }> = {
   permit_used: { topic: 'gate', path: '/permits/{id}' },
+  permit_revoked: { topic: 'gate', path: '/permits/{id}' },
+  tenant_pass_revoked: { topic: 'gate', path: '/tenants/{id}' },
   manual_entry: { topic: 'gate' },
   maintenance_updated: { topic: 'maintenance', path: '/maintenance/{id}' },
   feedback_replied: { topic: 'feedback', path: '/feedback/{id}' },

@@ -4,7 +4,7 @@ from django.db import transaction
 
 from geeran.accounts.models import Role, User
 from geeran.common.errors import RefusalError
-from geeran.gate.models import Direction, GateEvent, GatePass, PassKind, ScanMethod
+from geeran.gate.models import Direction, GateEvent, GatePass, PassKind, PassStatus, ScanMethod, Tenant
 from geeran.gate.reasons import GateReason
 from geeran.gate.services.passes import publish_pass_change, revoke_pass
 from geeran.notifications.models import NotificationKind
@@ -50,8 +50,24 @@ def get_shared_pass(event: GateEvent) -> GatePass:
     return event.gate_pass
 
 
+def notify_revocation(gate_pass: GatePass) -> None:
+    tenant = Tenant.objects.filter(gate_pass=gate_pass).first()
+    notify_users(
+        # An issuer who has sold the unit can no longer open the pass.
+        user_ids={gate_pass.issuer_id} & set(list_owner_ids(gate_pass.unit_id)),
+        kind=NotificationKind.TENANT_PASS_REVOKED if tenant else NotificationKind.PERMIT_REVOKED,
+        record_id=tenant.id if tenant else gate_pass.id,
+        parameters={"name": gate_pass.holder_name},
+    )
+
+
+@transaction.atomic
 def revoke_event_pass(*, event: GateEvent) -> None:
-    revoke_pass(gate_pass=get_shared_pass(event))
+    """Revoke the pass and notify its issuer. Repeating the call changes nothing."""
+    gate_pass = GatePass.objects.select_for_update(no_key=True).get(id=get_shared_pass(event).id)
+    if gate_pass.status != PassStatus.REVOKED:
+        notify_revocation(gate_pass)
+        revoke_pass(gate_pass=gate_pass)
 
 
 def end_visit(*, event: GateEvent) -> None:

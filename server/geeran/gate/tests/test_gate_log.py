@@ -10,7 +10,14 @@ from hypothesis import strategies as st
 from geeran.accounts.tests.factories import GuardFactory
 from geeran.gate.export import LABELS, encode_rows, escape_formula
 from geeran.gate.models import DenialReason, Direction, GateEvent, PassKind, ScanMethod
-from geeran.gate.tests.support import create_permit, format_instant, get_owner_code, scan_and_record, scan_pass
+from geeran.gate.tests.support import (
+    create_permit,
+    create_tenant,
+    format_instant,
+    get_owner_code,
+    scan_and_record,
+    scan_pass,
+)
 from geeran.notifications.models import Notification
 from geeran.units.tests.factories import UnitFactory, create_owner
 from tests.support import count_statements, get_refusal, get_results
@@ -32,6 +39,14 @@ def export_log(client, **query):
 
 def read_rows(content):
     return list(csv.DictReader(io.StringIO(content.decode("utf-8-sig"))))
+
+
+def revoke_from_log(client, scan):
+    return client.post(f"/gate-events/{scan['id']}/revoke-pass")
+
+
+def list_notifications():
+    return list(Notification.objects.values_list("user", "kind", "record_id"))
 
 
 def send_manual_entry(client, unit, **overrides):
@@ -190,15 +205,41 @@ def test_staff_end_a_visit_whose_exit_was_not_recorded(staff_client, guard_clien
 
 
 def test_staff_revoke_the_pass_of_an_event(staff_client, guard_client, permit):
-    staff_client.post(f"/gate-events/{scan_pass(guard_client, permit)['id']}/revoke-pass")
+    revoke_from_log(staff_client, scan_pass(guard_client, permit))
 
     assert scan_pass(guard_client, permit)["reason"] == "revoked"
+
+
+def test_revoking_a_permit_twice_notifies_the_issuer_once(staff_client, guard_client, owner, permit):
+    scan = scan_pass(guard_client, permit)
+
+    revoke_from_log(staff_client, scan)
+    revoke_from_log(staff_client, scan)
+
+    assert list_notifications() == [(owner.id, "permit_revoked", permit["id"])]
+
+
+def test_notification_of_a_revoked_tenant_pass_names_the_tenant(staff_client, guard_client, owner_client, owner, unit):
+    tenant = create_tenant(owner_client, unit)
+
+    revoke_from_log(staff_client, scan_pass(guard_client, tenant["gatePass"]))
+
+    assert list_notifications() == [(owner.id, "tenant_pass_revoked", tenant["id"])]
+
+
+def test_seller_is_not_notified_of_a_revocation(staff_client, guard_client, owner, unit, permit):
+    entry = scan_and_record(guard_client, permit).json()
+    staff_client.delete(f"/units/{unit.id}/owners/{owner.id}")
+
+    revoke_from_log(staff_client, entry)
+
+    assert not Notification.objects.filter(kind="permit_revoked").exists()
 
 
 def test_owner_pass_is_not_revoked_from_the_log(staff_client, guard_client, owner_client, unit):
     scan = scan_pass(guard_client, get_owner_code(owner_client, unit))
 
-    assert get_refusal(staff_client.post(f"/gate-events/{scan['id']}/revoke-pass")) == (409, "no_shared_pass")
+    assert get_refusal(revoke_from_log(staff_client, scan)) == (409, "no_shared_pass")
 
 
 def test_manual_entry_is_marked_in_the_log(staff_client, guard_client, unit):

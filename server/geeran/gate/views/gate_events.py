@@ -73,9 +73,9 @@ class GateEventViewSet(ApiViewSet[GateEvent]):
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="revoke-pass")
     def revoke_pass(self, request: Request, pk: str) -> Response:
-        event = self.get_object()
-        revoke_event_pass(event=event)
-        return self.build_response(event)
+        """Revokes the visitor permit or tenant pass of the event, and notifies its issuer."""
+        revoke_event_pass(event=self.get_object())
+        return self.build_response(self.get_object())
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="end-visit")
