@@ -58,6 +58,8 @@ DATABASES["default"]["OPTIONS"] = {
     "connect_timeout": 3,
     "server_side_binding": True,
     "prepare_threshold": 2,
+    # The default of 4 models a spinning disk, and makes a search for a rare word read the whole table.
+    "options": "-c random_page_cost=1.1",
     **DATABASES["default"].get("OPTIONS", {}),
 }
 

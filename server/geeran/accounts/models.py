@@ -3,9 +3,7 @@ from django.db import models
 from django.utils import timezone
 
 from geeran.common.models import Record
-from geeran.common.search import build_search_index
-
-USER_SEARCH_FIELDS = ["full_name", "phone", "email"]
+from geeran.common.search import build_search_index, build_search_key_field
 
 
 class Role(models.TextChoices):
@@ -37,13 +35,16 @@ class User(Record, AbstractBaseUser):
     full_name = models.TextField(default="")
     phone = models.TextField(default="")
     language = models.TextField(choices=Language, default=Language.ENGLISH)
+    search_key = build_search_key_field("full_name", "phone")
 
     USERNAME_FIELD = "email"
 
     class Meta:
         indexes = [
             models.Index(fields=["full_name"], name="user_by_name"),
-            build_search_index("user_search", *USER_SEARCH_FIELDS),
+            models.Index(fields=["role", "full_name"], name="user_by_role"),
+            build_search_index("user_search"),
+            build_search_index("user_email_search", "email"),
         ]
 
     @property

@@ -1,15 +1,16 @@
-"""Search that ignores case, digit script and Arabic letter variants."""
+"""Search that ignores case, digit script and Arabic letter variants.
 
-from collections.abc import Iterable
-from typing import TypeVar, cast
+A searchable queryset has a `search_key`: a column from build_search_key_field, or an alias of SearchKey.
+"""
+
+import re
+from typing import Any, TypeVar, cast
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.indexes import GinIndex, OpClass
-from django.db.models import BooleanField, CharField, F, Func, Model, Q, QuerySet
-from django.db.models.functions import Lower
-from django.db.models.lookups import Contains
+from django.db.models import BooleanField, Func, GeneratedField, Model, Q, QuerySet, TextField
 
-from geeran.common.normalization import normalize_digits
+from geeran.common.normalization import normalize_digits, normalize_numeric_code
 
 ModelT = TypeVar("ModelT", bound=Model)
 
@@ -17,16 +18,17 @@ LETTER_VARIANTS = "أإآٱىئیؤةک٠١٢٣٤٥٦٧٨٩"
 BASE_LETTERS = "اااايييوهك0123456789"
 DIACRITICS_AND_TATWEEL = "\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652\u0640"
 FOLDING_TABLE = str.maketrans(LETTER_VARIANTS, BASE_LETTERS, DIACRITICS_AND_TATWEEL)
+TRIGRAM_LENGTH = 3
+# The group holds the digits that also occur in the number's E.164 form.
+PHONE_PATTERN = re.compile(r"(?:\+|00?)([1-9][0-9]{4,})")
 
 
 class SearchKey(Func):
-    """The folded form of a column. Its constants are inlined so that an expression index on it matches."""
+    """The folded form of text columns. Its constants are inlined so that an expression index on it matches."""
 
-    template = f"translate(%(expressions)s, '{LETTER_VARIANTS}{DIACRITICS_AND_TATWEEL}', '{BASE_LETTERS}')"
-    output_field = CharField()
-
-    def __init__(self, field_name: str) -> None:
-        super().__init__(Lower(field_name))
+    template = f"translate(lower(%(expressions)s), '{LETTER_VARIANTS}{DIACRITICS_AND_TATWEEL}', '{BASE_LETTERS}')"
+    arg_joiner = " || ' ' || "
+    output_field = TextField()
 
 
 class EqualsAny(Func):
@@ -37,33 +39,35 @@ class EqualsAny(Func):
     output_field = BooleanField()
 
 
+def build_search_key_field(*field_names: str) -> Any:
+    """A stored key, because folding a text costs ten times more than matching it."""
+    return GeneratedField(expression=SearchKey(*field_names), output_field=TextField(), db_persist=True)
+
+
+def build_search_index(name: str, key: str | SearchKey = "search_key") -> GinIndex:
+    return GinIndex(OpClass(key, "gin_trgm_ops"), name=name)
+
+
 def split_search_words(text: str) -> list[str]:
+    if phone := PHONE_PATTERN.fullmatch(normalize_numeric_code(text)):
+        return [phone[1]]
     return normalize_digits(text).lower().translate(FOLDING_TABLE).replace("·", " ").replace("-", " ").split()
 
 
-def build_word_match(word: str, fields: Iterable[str | F]) -> Q:
-    keys = [field if isinstance(field, F) else SearchKey(field) for field in fields]
-    return Q(*(Contains(key, word) for key in keys), _connector=Q.OR)
+def build_word_match(word: str) -> Q:
+    """A short `word` matches only the start of a word. Elsewhere it has no trigram, so no index could find it."""
+    if len(word) < TRIGRAM_LENGTH:
+        return Q(search_key__regex=f"(^|[ -]){re.escape(word)}")
+    return Q(search_key__contains=word)
 
 
-def filter_by_search(
-    queryset: QuerySet[ModelT], text: str, *fields: str | F, **related_field_names: list[str]
-) -> QuerySet[ModelT]:
-    """Keep the rows in which each word of `text` occurs in one of `fields`.
-
-    A field is a name, or an F of a column that already holds a SearchKey.
-    A keyword names a foreign key and the fields of its row that also count, such as owner=["full_name"].
-    """
+def filter_by_search(queryset: QuerySet[ModelT], text: str, *relations: str) -> QuerySet[ModelT]:
+    """Keep the rows for which each word of `text` is in their key, or in that of a foreign key in `relations`."""
     for word in split_search_words(text):
-        match = build_word_match(word, fields)
-        for relation, names in related_field_names.items():
+        match = build_word_match(word)
+        for relation in relations:
             related_model = cast("type[Model]", queryset.model._meta.get_field(relation).related_model)
-            related_ids = related_model._default_manager.filter(build_word_match(word, names)).values("pk")
+            related_ids = related_model._default_manager.filter(build_word_match(word)).values("pk")
             match |= Q(EqualsAny(relation, ArraySubquery(related_ids)))
         queryset = queryset.filter(match)
     return queryset
-
-
-def build_search_index(name: str, *field_names: str) -> GinIndex:
-    """A trigram index, which serves words of three characters or more."""
-    return GinIndex(*(OpClass(SearchKey(field_name), "gin_trgm_ops") for field_name in field_names), name=name)

@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
-from geeran.common.search import build_search_index
+from geeran.common.search import build_search_index, build_search_key_field
 
 
 class FeedbackType(models.TextChoices):
@@ -23,6 +23,7 @@ class Feedback(Record):
     owner = models.ForeignKey(User, models.CASCADE, related_name="feedback", db_index=False)
     type = models.TextField(choices=FeedbackType)
     subject = models.TextField()
+    search_key = build_search_key_field("subject")
     body = models.TextField()
     photo_key = models.UUIDField(null=True, unique=True)
     status = models.TextField(choices=FeedbackStatus, default=FeedbackStatus.OPEN)
@@ -33,7 +34,7 @@ class Feedback(Record):
             models.Index(fields=["owner", "-created_at"], name="feedback_by_owner"),
             models.Index(fields=["status", "created_at"], name="feedback_by_status"),
             models.Index(fields=["created_at"], name="feedback_by_age"),
-            build_search_index("feedback_search", "subject"),
+            build_search_index("feedback_search"),
         ]
 
 

@@ -30,7 +30,7 @@ class FeedbackViewSet(ApiViewSet[Feedback]):
     def list(self, request: Request) -> Response:
         """Staff get open feedback oldest first, as a queue; any other list is newest first."""
         query = self.validate_query(FeedbackQuerySerializer)
-        feedback = filter_by_search(self.get_queryset(), query["search"], "subject", owner=["full_name"])
+        feedback = filter_by_search(self.get_queryset(), query["search"], "owner")
         if "status" in query:
             feedback = feedback.filter(status=query["status"])
         is_queue = self.user.role == Role.STAFF and query.get("status") == FeedbackStatus.OPEN

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
-from geeran.common.search import build_search_index
+from geeran.common.search import SearchKey, build_search_index
 from geeran.units.models import Unit
 
 
@@ -143,7 +143,7 @@ class GateEvent(Record):
             models.Index(fields=["-created_at"], name="gate_event_by_time"),
             models.Index(fields=["guard", "-created_at"], name="gate_event_by_guard"),
             models.Index(fields=["unit", "-created_at"], name="gate_event_by_unit"),
-            build_search_index("gate_event_search", "holder_name"),
+            build_search_index("gate_event_search", SearchKey("holder_name")),
         ]
 
     @property

@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db.models import F, OuterRef, QuerySet, Subquery
 
 from geeran.common.compound_time import get_day_start
-from geeran.common.search import filter_by_search
+from geeran.common.search import SearchKey, filter_by_search
 from geeran.gate.models import Direction, GateEvent, GatePass, PassKind, ScanResult
 
 
@@ -19,7 +19,7 @@ def filter_gate_events(
     result: ScanResult | None = None,
 ) -> QuerySet[GateEvent]:
     """Return the matching events, newest first. Both dates are compound days, and both are included."""
-    events = filter_by_search(events, search, "holder_name")
+    events = filter_by_search(events.alias(search_key=SearchKey("holder_name")), search)
     if date_from:
         events = events.filter(created_at__gte=get_day_start(date_from))
     if date_to:

@@ -1,11 +1,11 @@
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.utils import timezone
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
-from geeran.common.search import SearchKey
+from geeran.common.search import build_search_index, build_search_key_field
 from geeran.units.models import Unit
 
 
@@ -38,10 +38,7 @@ class MaintenanceRequest(Record):
     owner = models.ForeignKey(User, models.SET_NULL, null=True, related_name="maintenance_requests")
     category = models.TextField(choices=MaintenanceCategory)
     description = models.TextField()
-    # Stored, because a search can read every row, and folding the text costs ten times more than matching it.
-    description_key = models.GeneratedField(
-        expression=SearchKey("description"), output_field=models.TextField(), db_persist=True
-    )
+    search_key = build_search_key_field("description")
     photo_keys = ArrayField(models.UUIDField(), default=list)
     preferred_date = models.DateField()
     status = models.TextField(choices=MaintenanceStatus, default=MaintenanceStatus.SUBMITTED)
@@ -56,7 +53,7 @@ class MaintenanceRequest(Record):
             models.Index(fields=["created_at"], name="maintenance_by_age"),
             models.Index(fields=["created_at"], condition=models.Q(status__in=OPEN_STATUSES), name="maintenance_queue"),
             GinIndex(fields=["photo_keys"], name="maintenance_by_photo"),
-            GinIndex(OpClass("description_key", "gin_trgm_ops"), name="maintenance_search"),
+            build_search_index("maintenance_search"),
         ]
 
 

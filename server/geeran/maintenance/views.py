@@ -2,7 +2,7 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -40,13 +40,9 @@ class MaintenanceRequestViewSet(ApiViewSet[MaintenanceRequest]):
     def list(self, request: Request) -> Response:
         """Staff get a queue, oldest first, unless they filter by a final status. Any other list is newest first."""
         query = self.validate_query(serializers.MaintenanceQuerySerializer)
-        requests = filter_by_search(
-            self.get_queryset(),
-            query["search"],
-            F("description_key"),
-            unit=["building", "number"],
-            owner=["full_name", "phone"],
-        )
+        # An owner could otherwise test guesses of the unit's imported contact.
+        relations = ["unit", "owner"] if self.user.role == Role.STAFF else []
+        requests = filter_by_search(self.get_queryset(), query["search"], *relations)
         status = query.get("status")
         if status:
             requests = requests.filter(status__in=OPEN_STATUSES if status == "open" else [status])

@@ -37,6 +37,12 @@ class Notification(Record):
     class Meta:
         indexes = [
             models.Index(fields=["user", "-created_at"], name="notification_inbox"),
+            # Deleting an account removes the notifications of these kinds that name it.
+            models.Index(
+                fields=["record_id"],
+                condition=models.Q(kind__in=["co_owner_added", "manual_entry"]),
+                name="notification_by_record",
+            ),
             models.Index(
                 fields=["-push_due_at"], condition=models.Q(push_due_at__isnull=False), name="notification_outbox"
             ),

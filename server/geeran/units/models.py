@@ -2,7 +2,7 @@ from django.db import models
 
 from geeran.accounts.models import User
 from geeran.common.models import Record
-from geeran.common.search import build_search_index
+from geeran.common.search import build_search_index, build_search_key_field
 
 
 def format_unit_label(building: str, number: str) -> str:
@@ -15,7 +15,6 @@ class AddressSortKey(models.Func):
     arg_joiner = " || ' ' || "
     template = (
         r"regexp_replace(regexp_replace(%(expressions)s, '[0-9]+', '000000000\&', 'g'), '0*([0-9]{10})', '\1', 'g')"
-        ' COLLATE "C"'
     )
     output_field = models.TextField()
 
@@ -28,11 +27,18 @@ class Unit(Record):
     # The owner according to management's records. Registrations are compared with it.
     contact_name = models.TextField(default="")
     contact_phone = models.TextField(default="")
+    search_key = build_search_key_field("building", "number", "contact_name")
+    sort_key = models.GeneratedField(
+        expression=AddressSortKey("building", "number"),
+        output_field=models.TextField(db_collation="C"),
+        db_persist=True,
+    )
 
     class Meta:
         indexes = [
-            models.Index(AddressSortKey("building", "number"), name="unit_by_address"),
-            build_search_index("unit_search", "building", "number", "contact_name"),
+            models.Index(fields=["sort_key"], name="unit_by_address"),
+            models.Index(fields=["contact_phone"], name="unit_by_contact_phone"),
+            build_search_index("unit_search"),
         ]
         constraints = [models.UniqueConstraint(fields=["building", "number"], name="unit_address_unique")]
 

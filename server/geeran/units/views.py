@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from geeran.accounts.models import Role
 from geeran.accounts.permissions import OWNERS, STAFF
 from geeran.accounts.viewsets import ApiViewSet
-from geeran.common.search import filter_by_search
+from geeran.common.search import SearchKey, filter_by_search
 from geeran.common.serializers import RejectionSerializer
 from geeran.units import selectors, services
 from geeran.units.models import Registration, RegistrationStatus
@@ -29,9 +29,8 @@ class RegistrationViewSet(ApiViewSet[Registration]):
     def list(self, request: Request) -> Response:
         """Pending registrations are listed oldest first, as a queue; any other list is newest first."""
         query = self.validate_query(RegistrationQuerySerializer)
-        registrations = filter_by_search(
-            self.get_queryset(), query["search"], "user__full_name", "user__phone", "building", "unit_number"
-        )
+        registrations = self.get_queryset().alias(search_key=SearchKey("building", "unit_number"))
+        registrations = filter_by_search(registrations, query["search"], "user")
         if "status" in query:
             registrations = registrations.filter(status=query["status"])
         is_queue = query.get("status") == RegistrationStatus.PENDING

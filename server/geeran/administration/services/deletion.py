@@ -34,7 +34,7 @@ def anonymize_gate_events(user: User) -> None:
     GateEvent.objects.filter(gate_pass__in=owner_passes).update(holder_name=None)
 
     # A guard enters an owner by name when the owner has no phone at hand.
-    units = Unit.objects.filter(Q(ownerships__user=user) | match_registered_units(user))
+    units = user.ownerships.values("unit_id").union(Unit.objects.filter(match_registered_units(user)).values("id"))
     manual_entries = GateEvent.objects.filter(method=ScanMethod.MANUAL, unit__in=units, holder_name=user.full_name)
     entry_ids = [str(entry.id) for entry in manual_entries]
     Notification.objects.filter(kind=NotificationKind.MANUAL_ENTRY, record_id__in=entry_ids).delete()

@@ -4,15 +4,14 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from geeran.accounts.models import USER_SEARCH_FIELDS, Role, User
+from geeran.accounts.models import Role, User
 from geeran.accounts.permissions import STAFF
 from geeran.accounts.serializers import CreateEmployeeSerializer, UserSerializer
 from geeran.accounts.services import create_employee
 from geeran.accounts.viewsets import ApiViewSet
-from geeran.administration.selectors import list_people
+from geeran.administration.selectors import list_people, search_people
 from geeran.administration.serializers.users import PersonQuerySerializer, PersonSerializer
 from geeran.administration.services.users import disable_user, enable_user
-from geeran.common.search import filter_by_search
 from geeran.notifications.services import publish_change
 
 
@@ -28,7 +27,7 @@ class UserViewSet(ApiViewSet[User]):
     def list(self, request: Request) -> Response:
         """By name. `search` matches the name, phone and e-mail address."""
         query = self.validate_query(PersonQuerySerializer)
-        people = filter_by_search(self.get_queryset(), query.pop("search"), *USER_SEARCH_FIELDS)
+        people = search_people(query.pop("search"))
         return self.build_page_response(people.filter(**query))
 
     @extend_schema(request=CreateEmployeeSerializer, responses={201: UserSerializer})
