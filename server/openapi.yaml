@@ -1155,7 +1155,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/GateEvent'
+                $ref: '#/components/schemas/GateLogEntry'
           description: ''
         default:
           description: A refusal or a failure.
@@ -1173,6 +1173,34 @@ paths:
     post:
       operationId: gate_events_end_visit_create
       description: Marks the holder as having left, when no guard recorded the exit.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - gate-events
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateLogEntry'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /gate-events/{id}/record-exit:
+    post:
+      operationId: gate_events_record_exit_create
+      description: Logs the exit that follows a manual entry, and returns that entry.
       parameters:
       - in: path
         name: id
@@ -1286,8 +1314,8 @@ paths:
   /gate-events/inside:
     get:
       operationId: gate_events_inside_list
-      description: The entry of each visitor with a permit who has not left, overstays
-        first.
+      description: The entry of each visitor who has not left, overstays first. A
+        guard sees only manual entries.
       parameters:
       - name: cursor
         required: false
@@ -4119,7 +4147,7 @@ components:
       - unitLabel
     GateLogEntry:
       type: object
-      description: A gate event. Only staff receive the optional fields.
+      description: A gate event. Only staff receive guardName and gatePass.
       properties:
         id:
           type: string
@@ -4177,11 +4205,14 @@ components:
         unitLabel:
           type: string
           nullable: true
-        guardName:
-          type: string
         manualReason:
           type: string
           nullable: true
+        isInsideWithoutPass:
+          type: boolean
+          description: True for a manual entry that awaits its exit.
+        guardName:
+          type: string
         gatePass:
           allOf:
           - $ref: '#/components/schemas/PassState'
@@ -5698,6 +5729,7 @@ components:
           - method_not_allowed
           - no_shared_pass
           - not_found
+          - not_inside
           - not_yet_valid
           - pending
           - photo_not_found

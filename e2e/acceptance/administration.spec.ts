@@ -26,7 +26,7 @@ test('staff correct a bad row and import the file', async ({ openApp }) => {
 test("a manual entry reaches the staff's export", async ({ openApp }) => {
   const [unit] = (await callApi((await createOwner()).token, 'GET /me')).units;
   const guardPage = await openApp(getSampleToken('guard'));
-  await getButton(guardPage, 'No pass? Manual entry').click();
+  await getButton(guardPage, 'Manual entry').click();
   await getField(guardPage, 'Visitor’s name').fill('مندوب الصيدلية');
   await getField(guardPage, 'Building').fill(unit.building.toLowerCase());
   await getField(guardPage, 'Unit number').fill(unit.number);

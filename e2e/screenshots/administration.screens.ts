@@ -105,8 +105,23 @@ captureStaffScreen('gate-log-filtered', {
 captureStaffScreen('visitors-inside', { path: '/staff/visitors-inside' });
 captureStaffScreen('visitors-inside-empty', { path: '/staff/visitors-inside', beforeLoad: emptyList('/gate-events') });
 captureStaffScreen('visitor', { path: '/staff/visitors-inside', prepare: (page) => getButton(page, /أحمد/).click() });
+captureStaffScreen('visitor-no-pass', {
+  path: '/staff/visitors-inside',
+  prepare: (page) => getButton(page, /Mahmoud Fawzy/).click(),
+});
 
 captureScreen('guard-manual-entry', { login: 'guard', path: '/guard/manual-entry' });
+captureScreen('guard-manual-exit', { login: 'guard', path: '/guard/manual-exit' });
+captureScreen('guard-manual-exit-empty', {
+  login: 'guard',
+  path: '/guard/manual-exit',
+  beforeLoad: emptyList('/gate-events'),
+});
+captureScreen('guard-manual-exit-confirm', {
+  login: 'guard',
+  path: '/guard/manual-exit',
+  prepare: (page) => getButton(page, /Mahmoud Fawzy/).click(),
+});
 captureScreen('profile-sign-out-others', {
   login: 'owner',
   path: '/profile',

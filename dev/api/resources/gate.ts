@@ -93,6 +93,18 @@ export function buildGateEvent(overrides: Partial<GateEvent> = {}): GateEvent {
   };
 }
 
+export function buildManualEntry(overrides: Partial<GateEvent> = {}): GateEvent {
+  return buildGateEvent({
+    method: 'manual',
+    holderName: 'Mahmoud Fawzy',
+    partySize: 1,
+    manualReason: 'Delivery',
+    gatePass: null,
+    isInsideWithoutPass: true,
+    ...overrides,
+  });
+}
+
 export function createGateResource() {
   const permits: GatePass[] = [];
   const tenants: Tenant[] = [];
@@ -105,6 +117,12 @@ export function createGateResource() {
     const event = findRecord(events, eventId);
     Object.assign(event.gatePass!, changes);
     return event;
+  }
+
+  function endVisit(entryId: string): GateEvent {
+    return findRecord(events, entryId).gatePass
+      ? updatePassState(entryId, { isInside: false })
+      : updateRecord(events, entryId, { isInsideWithoutPass: false });
   }
 
   const routes = {
@@ -126,11 +144,17 @@ export function createGateResource() {
     },
     'POST /scans/{id}/record': ({ params, body }) => updateRecord(events, params.id, body),
     'GET /gate-events': () => createPage(events),
-    'POST /gate-events': ({ body }) => addRecord(events, buildGateEvent({ ...body, method: 'manual', gatePass: null })),
+    'POST /gate-events': ({ body }) => addRecord(events, buildManualEntry(body)),
     'GET /gate-events/export': () => undefined,
-    'GET /gate-events/inside': () => createPage(events.filter(({ gatePass }) => gatePass?.isInside)),
+    'GET /gate-events/inside': () =>
+      createPage(events.filter((event) => event.isInsideWithoutPass || event.gatePass?.isInside)),
+    'POST /gate-events/{id}/record-exit': ({ params }) => {
+      const entry = endVisit(params.id);
+      addRecord(events, { ...entry, id: createId(), direction: 'out' });
+      return entry;
+    },
     'POST /gate-events/{id}/revoke-pass': ({ params }) => updatePassState(params.id, { status: 'revoked' }),
-    'POST /gate-events/{id}/end-visit': ({ params }) => updatePassState(params.id, { isInside: false }),
+    'POST /gate-events/{id}/end-visit': ({ params }) => endVisit(params.id),
   } satisfies Partial<FakeRoutes>;
 
   return { records: { permits, tenants, events, movements, nextScan }, routes };

@@ -137,18 +137,27 @@ class GateEvent(Record):
     party_size = models.PositiveSmallIntegerField(null=True)
     # Why the guard admitted someone who had no pass.
     manual_reason = models.TextField(null=True)
+    # Set on a manual entry, which has no pass to mark as inside, and cleared when the visit ends.
+    inside_until = models.DateTimeField(null=True)
 
     class Meta:
         indexes = [
             models.Index(fields=["-created_at"], name="gate_event_by_time"),
             models.Index(fields=["guard", "-created_at"], name="gate_event_by_guard"),
             models.Index(fields=["unit", "-created_at"], name="gate_event_by_unit"),
+            models.Index(
+                fields=["inside_until"], condition=models.Q(inside_until__isnull=False), name="gate_event_inside"
+            ),
             build_search_index("gate_event_search", SearchKey("holder_name")),
         ]
 
     @property
     def result(self) -> ScanResult:
         return ScanResult.DENIED if self.reason else ScanResult.OK
+
+    @property
+    def is_inside_without_pass(self) -> bool:
+        return self.inside_until is not None and self.inside_until > timezone.now()
 
     @property
     def can_record_entry(self) -> bool:

@@ -17,3 +17,4 @@ class GateReason(Reason):
     LEASE_ENDED = 422, "leaseEnd must be today or later."
     DATES_REVERSED = 422, "dateTo must not be before dateFrom."
     NO_SHARED_PASS = 409, "The gate event has no visitor permit or tenant pass."
+    NOT_INSIDE = 409, "The gate event is not a manual entry whose holder is still inside."

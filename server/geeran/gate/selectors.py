@@ -1,7 +1,9 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models.functions import Coalesce
+from django.utils import timezone
 
 from geeran.common.compound_time import get_day_start
 from geeran.common.search import SearchKey, filter_by_search
@@ -37,8 +39,13 @@ def filter_gate_events(
 
 
 def filter_visitors_inside(events: QuerySet[GateEvent]) -> QuerySet[GateEvent]:
-    """Return the latest entry of each visitor who has not left. The earliest permit end comes first."""
+    """Return the latest entry of each visitor who has not left. The visit that is due to end first comes first."""
     entries = GateEvent.objects.filter(gate_pass=OuterRef("id"), direction=Direction.IN).order_by("-created_at")
     permits = GatePass.objects.filter(kind=PassKind.VISITOR, is_inside=True)
-    entry_ids = permits.annotate(entry_id=Subquery(entries.values("id")[:1])).values("entry_id")
-    return events.filter(id__in=entry_ids).annotate(valid_to=F("gate_pass__valid_to")).order_by("valid_to", "id")
+    permit_entry_ids = permits.annotate(entry_id=Subquery(entries.values("id")[:1])).values("entry_id")
+    manual_entry_ids = GateEvent.objects.filter(inside_until__gt=timezone.now()).values("id")
+    return (
+        events.filter(id__in=permit_entry_ids.union(manual_entry_ids))
+        .annotate(ends_at=Coalesce("gate_pass__valid_to", "inside_until"))
+        .order_by("ends_at", "id")
+    )

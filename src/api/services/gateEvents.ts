@@ -11,6 +11,8 @@ export const fetchVisitorsInside = (cursor?: string) => sendRequest('GET /gate-e
 export const createManualEntry = (submission: Submission<Schemas['CreateManualEntryRequest']>) =>
   sendRequest('POST /gate-events', submission);
 
+export const recordManualExit = (id: string) => sendRequest('POST /gate-events/{id}/record-exit', { params: { id } });
+
 export const revokeEventPass = (id: string) => sendRequest('POST /gate-events/{id}/revoke-pass', { params: { id } });
 
 export const endVisit = (id: string) => sendRequest('POST /gate-events/{id}/end-visit', { params: { id } });

@@ -49,6 +49,7 @@ export function GateEventSheet({ event, onClose }: { event: GateEvent; onClose()
   const name = formatHolderName(event);
   // An owner's own pass is stopped by disabling the account.
   const sharedPass = event.holderKind === 'owner' ? null : event.gatePass;
+  const isVisitorInside = event.isInsideWithoutPass || (event.holderKind === 'visitor' && sharedPass?.isInside);
 
   if (pendingAction) {
     const { mutation, icon, tone, result } = actions[pendingAction];
@@ -77,7 +78,7 @@ export function GateEventSheet({ event, onClose }: { event: GateEvent; onClose()
       </Row>
       <EventDetails event={event} />
       {sharedPass?.status === 'revoked' && <Note icon="ban" text={t('guard.records.passRevoked')} />}
-      {sharedPass?.isInside && event.holderKind === 'visitor' && (
+      {isVisitorInside && (
         <Button variant="secondary" label={t('guard.records.endVisit')} onPress={() => setPendingAction('endVisit')} />
       )}
       {sharedPass?.status === 'active' && (

@@ -4,7 +4,7 @@ import type { GateEvent } from '@/api/services/gateEvents';
 import { CardRow } from '@/components/ListRow/ListRow';
 import { QueryList } from '@/components/QueryList/QueryList';
 import { ListScreen } from '@/components/Screen/ListScreen';
-import { StatusChip } from '@/components/StatusChip/StatusChip';
+import { StatusChip, type StatusChipProps } from '@/components/StatusChip/StatusChip';
 import { formatHolderName } from '@/features/guard';
 import { useVisitorsInsideQuery } from '@/hooks/queries/gateEvents';
 import { useCompoundNow } from '@/hooks/useClock';
@@ -14,10 +14,16 @@ import { isolateLtr, joinDetails } from '@/utils/text';
 
 import { GateEventSheet } from './GateEventSheet';
 
+function getVisitStatus({ gatePass }: GateEvent): StatusChipProps {
+  if (!gatePass) return { tone: 'warning', label: t('guard.inside.noPass') };
+  if (gatePass.isOverstaying) return { tone: 'danger', label: t('guard.inside.overstay') };
+  return { tone: 'success', label: t('guard.inside.present') };
+}
+
 function VisitorRow({ entry, onPress }: { entry: GateEvent; onPress(): void }) {
   const now = useCompoundNow();
   const overstayStart = entry.gatePass?.isOverstaying && entry.gatePass.validTo;
-  const tone = overstayStart ? 'danger' : 'success';
+  const status = getVisitStatus(entry);
   const party = joinDetails(
     entry.unitLabel && isolateLtr(entry.unitLabel),
     t('common.people', { count: entry.partySize ?? 1 }),
@@ -29,10 +35,10 @@ function VisitorRow({ entry, onPress }: { entry: GateEvent; onPress(): void }) {
   return (
     <CardRow
       icon={overstayStart ? 'alarm' : 'walk'}
-      tone={tone}
+      tone={status.tone}
       title={formatHolderName(entry)}
       subtitle={`${party}\n${timing}`}
-      chip={<StatusChip tone={tone} label={t(overstayStart ? 'guard.inside.overstay' : 'guard.inside.present')} />}
+      chip={<StatusChip {...status} />}
       onPress={onPress}
     />
   );

@@ -3,7 +3,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { parseWallTime } from '@/utils/compoundTime';
 
 import { buildManagedUnit, buildPerson } from '../../../dev/api/resources/administration';
-import { buildGateEvent } from '../../../dev/api/resources/gate';
+import { buildGateEvent, buildManualEntry } from '../../../dev/api/resources/gate';
 import {
   advanceTime,
   chooseOption,
@@ -22,6 +22,13 @@ async function openAsStaff(path: string, event = buildGateEvent()) {
   app.api.administration.people.push(buildPerson({ id: 'guard-1' }));
   await app.open(path);
   return { ...app, getLatestQuery: () => app.api.listRequests('GET /gate-events').at(-1)?.query };
+}
+
+async function openWithManualEntry(path: string) {
+  const app = createTestApp({ role: 'guard' });
+  app.api.gate.events.push(buildManualEntry());
+  await app.open(path);
+  return app;
 }
 
 async function sendManualEntry() {
@@ -100,8 +107,11 @@ test("an owner's own pass cannot be revoked from the log", async () => {
   expect(screen.queryByText('Revoke pass')).toBeNull();
 });
 
-test('a visitor who is marked as left is no longer inside', async () => {
-  await openAsStaff('/staff/visitors-inside');
+test.each([
+  ['with a permit', buildGateEvent()],
+  ['with no pass', buildManualEntry({ holderName: 'Karim Fathy' })],
+])('a visitor %s who is marked as left is no longer inside', async (_, entry) => {
+  await openAsStaff('/staff/visitors-inside', entry);
   await pressButton(/Karim Fathy/);
 
   await pressButton('Mark as left');
@@ -112,12 +122,12 @@ test('a visitor who is marked as left is no longer inside', async () => {
 
 test("a guard's manual entry is marked in today's log", async () => {
   await createTestApp({ role: 'guard' }).open();
-  await pressButton('No pass? Manual entry');
+  await pressButton('Manual entry');
 
   await sendManualEntry();
   fireEvent.press(await screen.findByText('Today'));
 
-  expect(await screen.findByText(/· manual$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/· manual · inside$/)).toBeOnTheScreen();
 });
 
 test('a manual entry for an unknown unit keeps what was typed', async () => {
@@ -129,4 +139,23 @@ test('a manual entry for an unknown unit keeps what was typed', async () => {
 
   expect(await screen.findAllByText(/There is no such unit/)).not.toHaveLength(0);
   expect(screen.getByDisplayValue('Mahmoud Fawzy')).toBeOnTheScreen();
+});
+
+test('a manual exit takes the visitor off the list', async () => {
+  await openWithManualEntry('/guard/scan');
+  await pressButton('Manual exit');
+
+  await pressButton(/Mahmoud Fawzy/);
+  await pressButton('Record exit');
+
+  expect(await screen.findByText('Nobody inside without a pass')).toBeOnTheScreen();
+});
+
+test("a manual exit is recorded from today's log", async () => {
+  await openWithManualEntry('/guard/today');
+
+  await pressButton(/Mahmoud Fawzy/);
+  await pressButton('Record exit');
+
+  expect(await screen.findByText('Exit')).toBeOnTheScreen();
 });

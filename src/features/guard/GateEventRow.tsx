@@ -23,7 +23,11 @@ export function GateEventRow({ event, time, onPress }: { event: GateEvent; time:
     event.holderKind && t(`guard.kinds.${event.holderKind}`),
     event.unitLabel && isolateLtr(event.unitLabel),
   );
-  const timing = joinDetails(time, event.method !== 'qr' && t(`guard.log.${event.method}`));
+  const timing = joinDetails(
+    time,
+    event.method !== 'qr' && t(`guard.log.${event.method}`),
+    event.isInsideWithoutPass && t('guard.log.inside'),
+  );
 
   return (
     <CardRow

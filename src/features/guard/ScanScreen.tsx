@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
-import { Column } from '@/components/Layout/Layout';
+import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
 import { ListScreen } from '@/components/Screen/ListScreen';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
@@ -30,12 +30,22 @@ export function ScanScreen() {
           isBusy={isChecking}
           onPress={() => setIsTyping(true)}
         />
-        <Button
-          variant="text"
-          isCompact
-          label={t('guard.manual.open')}
-          onPress={() => router.push('/guard/manual-entry')}
-        />
+        <Row gap="sm">
+          <Button
+            variant="text"
+            isCompact
+            label={t('guard.manual.title')}
+            onPress={() => router.push('/guard/manual-entry')}
+            style={layoutStyles.flexible}
+          />
+          <Button
+            variant="text"
+            isCompact
+            label={t('guard.manualExit.title')}
+            onPress={() => router.push('/guard/manual-exit')}
+            style={layoutStyles.flexible}
+          />
+        </Row>
       </Column>
       {isTyping && <TypedIdSheet onCheck={(passId) => checkPass({ passId })} onClose={() => setIsTyping(false)} />}
       {state.step === 'result' && (

@@ -7,6 +7,7 @@ import {
   fetchGateEvents,
   fetchVisitorsInside,
   type GateLogFilter,
+  recordManualExit,
   revokeEventPass,
 } from '@/api/services/gateEvents';
 
@@ -20,10 +21,13 @@ export const useTodayLogQuery = (day: string) =>
 
 export const useGateLogQuery = (filter: GateLogFilter) => useListQuery('gate-events', filter, fetchGateEvents);
 
+/** A guard receives only the manual entries. */
 export const useVisitorsInsideQuery = () =>
   useListQuery('gate-events', { isInside: true }, ({ cursor }) => fetchVisitorsInside(cursor));
 
 export const useCreateManualEntryMutation = () => useWriteMutation(['gate-events'], createManualEntry);
+
+export const useRecordManualExitMutation = () => useWriteMutation(['gate-events'], recordManualExit);
 
 export const useRevokeEventPassMutation = () => useWriteMutation(['gate-events'], revokeEventPass);
 

@@ -19,11 +19,17 @@ class PassStateSerializer(Serializer):
     isOverstaying = serializers.BooleanField(source="is_overstaying")
 
 
-class GateLogEntrySerializer(GateEventSerializer):
-    """A gate event. Only staff receive the optional fields."""
+class GuardLogEntrySerializer(GateEventSerializer):
+    manualReason = serializers.CharField(source="manual_reason", required=False, allow_null=True)
+    isInsideWithoutPass = serializers.BooleanField(
+        source="is_inside_without_pass", required=False, help_text="True for a manual entry that awaits its exit."
+    )
+
+
+class GateLogEntrySerializer(GuardLogEntrySerializer):
+    """A gate event. Only staff receive guardName and gatePass."""
 
     guardName = serializers.CharField(source="guard_name", required=False)
-    manualReason = serializers.CharField(source="manual_reason", required=False, allow_null=True)
     gatePass = PassStateSerializer(source="gate_pass", required=False, allow_null=True)
 
 

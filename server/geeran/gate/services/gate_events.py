@@ -1,6 +1,9 @@
-"""Manual entries, and what staff can do to a pass. Staff name a pass by a gate event, never by its secret ID."""
+"""Manual entries and exits, and what staff can do to a pass. Staff name a pass by a gate event, never by its ID."""
+
+from datetime import timedelta
 
 from django.db import transaction
+from django.utils import timezone
 
 from geeran.accounts.models import Role, User
 from geeran.common.errors import RefusalError
@@ -12,6 +15,9 @@ from geeran.notifications.services import notify_users, publish_change
 from geeran.units.models import Unit
 from geeran.units.reasons import UnitReason
 from geeran.units.selectors import list_owner_ids
+
+# After this time, a manual entry whose exit nobody recorded no longer counts as inside.
+MANUAL_VISIT_TIMEOUT = timedelta(hours=24)
 
 
 @transaction.atomic
@@ -31,6 +37,7 @@ def create_manual_entry(
         holder_name=holder_name,
         party_size=1,
         manual_reason=manual_reason,
+        inside_until=timezone.now() + MANUAL_VISIT_TIMEOUT,
     )
     owner_ids = list_owner_ids(unit.id)
     notify_users(
@@ -41,6 +48,31 @@ def create_manual_entry(
     )
     publish_change("gate-events", user_ids=owner_ids, roles=[Role.STAFF, Role.GUARD])
     return event
+
+
+def end_manual_visit(entry: GateEvent) -> None:
+    # The condition is in the UPDATE, so of two concurrent calls only one succeeds.
+    if not GateEvent.objects.filter(id=entry.id, inside_until__gt=timezone.now()).update(inside_until=None):
+        raise RefusalError(GateReason.NOT_INSIDE)
+    entry.inside_until = None
+    publish_change("gate-events", roles=[Role.STAFF, Role.GUARD])
+
+
+@transaction.atomic
+def record_manual_exit(*, guard: User, entry: GateEvent) -> None:
+    """Log the exit that follows a manual `entry`. `guard` need not be the one who recorded the entry."""
+    end_manual_visit(entry)
+    GateEvent.objects.create(
+        guard=guard,
+        guard_name=guard.full_name,
+        method=ScanMethod.MANUAL,
+        direction=Direction.OUT,
+        unit_id=entry.unit_id,
+        holder_kind=entry.holder_kind,
+        holder_name=entry.holder_name,
+        party_size=entry.party_size,
+        manual_reason=entry.manual_reason,
+    )
 
 
 def get_shared_pass(event: GateEvent) -> GatePass:
@@ -72,6 +104,9 @@ def revoke_event_pass(*, event: GateEvent) -> None:
 
 def end_visit(*, event: GateEvent) -> None:
     """Take a visitor who left unrecorded off the list of those inside. The log gains no exit, as no guard saw one."""
+    if event.method == ScanMethod.MANUAL:
+        end_manual_visit(event)
+        return
     gate_pass = get_shared_pass(event)
     gate_pass.is_inside = False
     gate_pass.save(update_fields=["is_inside"])

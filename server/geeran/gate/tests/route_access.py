@@ -17,7 +17,8 @@ ROUTE_ACCESS = {
     "GET /gate-events": GUARD | STAFF,
     "POST /gate-events": GUARD,
     "GET /gate-events/export": STAFF,
-    "GET /gate-events/inside": STAFF,
+    "GET /gate-events/inside": GUARD | STAFF,
+    "POST /gate-events/{id}/record-exit": GUARD,
     "POST /gate-events/{id}/revoke-pass": STAFF,
     "POST /gate-events/{id}/end-visit": STAFF,
 }

@@ -61,3 +61,8 @@ def record_scan(client, scan, direction="in"):
 
 def scan_and_record(client, gate_pass, direction="in"):
     return record_scan(client, scan_pass(client, gate_pass), direction)
+
+
+def send_manual_entry(client, unit, **overrides):
+    body = {"holderName": "Courier", "building": unit.building, "unitNumber": unit.number, "manualReason": "Parcel"}
+    return client.post("/gate-events", body | overrides)

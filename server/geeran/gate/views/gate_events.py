@@ -12,33 +12,37 @@ from geeran.accounts.viewsets import ApiViewSet
 from geeran.common.compound_time import get_compound_today, get_day_start
 from geeran.common.serializers import Serializer
 from geeran.gate.export import stream_gate_log
-from geeran.gate.models import GateEvent
+from geeran.gate.models import GateEvent, ScanMethod
 from geeran.gate.selectors import filter_gate_events, filter_visitors_inside
 from geeran.gate.serializers.gate_events import (
     CreateManualEntrySerializer,
     GateLogEntrySerializer,
     GateLogQuerySerializer,
+    GuardLogEntrySerializer,
 )
-from geeran.gate.serializers.scans import GateEventSerializer
-from geeran.gate.services.gate_events import create_manual_entry, end_visit, revoke_event_pass
+from geeran.gate.services.gate_events import create_manual_entry, end_visit, record_manual_exit, revoke_event_pass
 
 
 @extend_schema(responses=GateLogEntrySerializer)
 class GateEventViewSet(ApiViewSet[GateEvent]):
     queryset = GateEvent.objects.none()
     roles = {
-        "list": GUARDS | STAFF,
-        "create": GUARDS,
-        **dict.fromkeys(["export", "inside", "revoke_pass", "end_visit"], STAFF),
+        **dict.fromkeys(["list", "inside"], GUARDS | STAFF),
+        **dict.fromkeys(["create", "record_exit"], GUARDS),
+        **dict.fromkeys(["export", "revoke_pass", "end_visit"], STAFF),
     }
 
     def get_queryset(self) -> QuerySet[GateEvent]:
+        events = GateEvent.objects.select_related("unit")
         if self.user.role == Role.STAFF:
-            return GateEvent.objects.select_related("unit", "gate_pass__issuer")
-        return GateEvent.objects.select_related("unit").filter(created_at__gte=get_day_start(get_compound_today()))
+            return events.select_related("gate_pass__issuer")
+        if self.action in ("inside", "record_exit"):
+            # Not limited to today, because a visit can span midnight.
+            return events.filter(method=ScanMethod.MANUAL)
+        return events.filter(created_at__gte=get_day_start(get_compound_today()))
 
     def get_serializer_class(self) -> type[Serializer]:
-        return GateLogEntrySerializer if self.user.role == Role.STAFF else GateEventSerializer
+        return GateLogEntrySerializer if self.user.role == Role.STAFF else GuardLogEntrySerializer
 
     def list_filtered_events(self) -> QuerySet[GateEvent]:
         return filter_gate_events(self.get_queryset(), **self.validate_query(GateLogQuerySerializer))
@@ -48,7 +52,7 @@ class GateEventViewSet(ApiViewSet[GateEvent]):
         """Events of every gate, newest first. A guard sees only today's. `search` matches the holder's name."""
         return self.build_page_response(self.list_filtered_events())
 
-    @extend_schema(request=CreateManualEntrySerializer, responses={201: GateEventSerializer})
+    @extend_schema(request=CreateManualEntrySerializer, responses={201: GateLogEntrySerializer})
     def create(self, request: Request) -> Response:
         """Records the entry of someone who has no pass, and notifies the unit's owners."""
         body = self.validate_body(CreateManualEntrySerializer)
@@ -67,8 +71,16 @@ class GateEventViewSet(ApiViewSet[GateEvent]):
     @extend_schema(responses=GateLogEntrySerializer(many=True))
     @action(detail=False)
     def inside(self, request: Request) -> Response:
-        """The entry of each visitor with a permit who has not left, overstays first."""
+        """The entry of each visitor who has not left, overstays first. A guard sees only manual entries."""
         return self.build_page_response(filter_visitors_inside(self.get_queryset()))
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="record-exit")
+    def record_exit(self, request: Request, pk: str) -> Response:
+        """Logs the exit that follows a manual entry, and returns that entry."""
+        entry = self.get_object()
+        record_manual_exit(guard=self.user, entry=entry)
+        return self.build_response(entry)
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="revoke-pass")

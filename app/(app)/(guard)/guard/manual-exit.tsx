@@ -1,0 +1,1 @@
+export { ManualExitScreen as default } from '@/features/guard/ManualExitScreen';
