@@ -3075,6 +3075,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: units_partial_update
+      description: Corrects the address or the contact. An empty contactName or contactPhone
+        erases it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - units
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateUnitRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedUnit'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /units/import:
     post:
       operationId: units_import_create
@@ -5100,6 +5133,22 @@ components:
         leaseEnd:
           type: string
           format: date
+    PatchedUpdateUnitRequest:
+      type: object
+      properties:
+        building:
+          type: string
+          minLength: 1
+          maxLength: 20
+        number:
+          type: string
+          minLength: 1
+          maxLength: 20
+        contactName:
+          type: string
+          maxLength: 100
+        contactPhone:
+          type: string
     Person:
       type: object
       properties:

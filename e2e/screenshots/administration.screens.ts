@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 
 import { callApi } from '../support/api';
 import { chooseCsvFile } from '../support/documents';
-import { getButton, getText } from '../support/fixtures';
+import { getButton, getField, getText } from '../support/fixtures';
 import { getStack } from '../support/stack';
 
 import { breakRoute, captureScreen, type Messages } from './captureScreen';
@@ -49,6 +49,8 @@ const findOwnershipPath = (ownerName: string) => async (token: string) => {
   return `${path}/owners/${ownerId}`;
 };
 
+const findEditorPath = async (token: string) => `${(await findUnit(token, 'Mona Adel')).path}/edit`;
+
 async function openPerson(page: Page) {
   await page.getByRole('searchbox').fill('tarek');
   await getButton(page, /Tarek Aziz/).click();
@@ -66,6 +68,15 @@ captureStaffScreen('person-disable', {
 captureStaffScreen('units', { path: '/staff/units' });
 captureStaffScreen('units-empty', { path: '/staff/units', beforeLoad: emptyList('/units') });
 captureStaffScreen('unit', { path: async (token) => (await findUnit(token, 'Mona Adel')).path });
+captureStaffScreen('unit-edit', { path: findEditorPath });
+captureStaffScreen('unit-edit-duplicate', {
+  path: findEditorPath,
+  async prepare(page, { account, common }) {
+    await getField(page, account.registration.building).fill('B7');
+    await getField(page, account.registration.unitNumber).fill('3');
+    await getButton(page, common.save).click();
+  },
+});
 captureStaffScreen('unit-new', { path: '/staff/units/new' });
 captureStaffScreen('ownership-sole', { path: findOwnershipPath('هالة') });
 captureStaffScreen('ownership-shared', { path: findOwnershipPath('Mona Adel') });

@@ -77,6 +77,10 @@ export function createAdministrationResource() {
         buildManagedUnit({ ...body, id: createId(), label: `${body.building} · ${body.number}`, owners: [] }),
       ),
     'GET /units/{id}': ({ params }) => findRecord(units, params.id),
+    'PATCH /units/{id}': ({ params, body }) => {
+      const { building, number } = updateRecord(units, params.id, body);
+      return updateRecord(units, params.id, { label: `${building} · ${number}` });
+    },
     'GET /units/{id}/owners/{userId}': () => ownershipEffects,
     'DELETE /units/{id}/owners/{userId}': ({ params }) =>
       removeRecord(findRecord(units, params.id).owners, params.userId),

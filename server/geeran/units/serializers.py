@@ -47,3 +47,8 @@ class CreateRegistrationSerializer(Serializer):
 class CreateUnitSerializer(Serializer):
     building = fields.UnitLabelField()
     number = fields.UnitLabelField()
+
+
+class UpdateUnitSerializer(CreateUnitSerializer):
+    contactName = fields.LineField(source="contact_name", max_length=100, allow_blank=True)
+    contactPhone = fields.PhoneField(source="contact_phone", allow_blank=True)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db import transaction
+from django.db import IntegrityError, transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -13,6 +13,18 @@ from geeran.units.reasons import UnitReason
 from geeran.units.selectors import list_owner_ids
 
 MAX_PENDING_REGISTRATION_COUNT = 10
+RESOURCES_WITH_UNIT_LABEL = [
+    "me",
+    "users",
+    "units",
+    "registrations",
+    "passes",
+    "tenants",
+    "gate-events",
+    "maintenance-requests",
+    "bookings",
+    "listings",
+]
 
 
 def publish_registration_change(user_id: UUID) -> None:
@@ -25,6 +37,23 @@ def create_unit(*, building: str, number: str) -> Unit:
         raise RefusalError(UnitReason.UNIT_EXISTS, field="number")
     publish_change("units", "registrations", roles=[Role.STAFF])
     return unit
+
+
+@transaction.atomic
+def update_unit(*, unit_id: UUID | str, changes: dict[str, str]) -> None:
+    """Apply `changes`. Approved registrations follow a new address; the others keep what the applicant typed."""
+    unit = get_object_or_404(Unit.objects.select_for_update(no_key=True), id=unit_id)
+    registrations = Registration.objects.filter(
+        building=unit.building, unit_number=unit.number, status=RegistrationStatus.APPROVED
+    )
+    for field_name, value in changes.items():
+        setattr(unit, field_name, value)
+    try:
+        unit.save(update_fields=changes)
+    except IntegrityError as error:
+        raise RefusalError(UnitReason.UNIT_EXISTS, field="number") from error
+    registrations.update(building=unit.building, unit_number=unit.number)
+    publish_change(*RESOURCES_WITH_UNIT_LABEL, user_ids=list_owner_ids(unit.id), roles=[Role.STAFF])
 
 
 @transaction.atomic
@@ -63,6 +92,9 @@ def lock_pending_registration(registration_id: UUID | str) -> Registration:
 
 def add_owner(*, unit: Unit, user: User) -> None:
     existing_owner_ids = list_owner_ids(unit.id)
+    # Staff can have corrected the address of the user's unit to the one that the user then registered.
+    if user.id in existing_owner_ids:
+        return
     if not existing_owner_ids:
         unit.owned_since = timezone.now()
         unit.save(update_fields=["owned_since"])

@@ -19,6 +19,9 @@ export const fetchUnit = (id: string) => sendRequest('GET /units/{id}', { params
 export const createUnit = (submission: Submission<Schemas['CreateUnitRequest']>) =>
   sendRequest('POST /units', submission);
 
+export const updateUnit = ({ id, ...body }: { id: string } & Schemas['PatchedUpdateUnitRequest']) =>
+  sendRequest('PATCH /units/{id}', { params: { id }, body });
+
 export const fetchOwnershipEffects = (params: OwnershipKey) =>
   sendRequest('GET /units/{id}/owners/{userId}', { params });
 

@@ -5,7 +5,7 @@ import { useDialer } from '@/hooks/useDialer';
 import { t } from '@/i18n';
 import { formatPhone } from '@/utils/text';
 
-/** A person with a call button. An imported contact can lack the name or the phone. */
+/** A person with a call button. A unit's contact can lack the name or the phone. */
 export function ContactRow({ name, phone, detail }: { name: string; phone: string; detail?: string }) {
   const callNumber = useDialer();
   const title = name || formatPhone(phone);

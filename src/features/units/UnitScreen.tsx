@@ -54,6 +54,12 @@ function UnitContent({ unit, onRefresh }: { unit: ManagedUnit; onRefresh(): Prom
       <RowGroup>
         <ListRow icon="home" tone="success" title={address} />
         <ListRow
+          icon="pencil"
+          title={t('administration.units.edit')}
+          subtitle={t('administration.units.editHint')}
+          onPress={() => router.push(`/staff/units/${unit.id}/edit`)}
+        />
+        <ListRow
           icon="list"
           title={t('administration.units.gateLog')}
           onPress={() =>

@@ -28,6 +28,27 @@ describe('units', () => {
     expect(await screen.findByText('Building D1, unit 7')).toBeOnTheScreen();
   });
 
+  test("a unit shows the buyer's contact after an edit", async () => {
+    await openAsStaff('/staff/units/unit-1');
+    await pressButton(/Edit unit/);
+
+    await typeText('Owner’s name (optional)', 'Dina Lotfy');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Dina Lotfy')).toBeOnTheScreen();
+  });
+
+  test('a duplicate address is explained and stays in the form', async () => {
+    const { api } = await openAsStaff('/staff/units/unit-1/edit');
+    api.failRoute('PATCH /units/{id}', { status: 409, code: 'unit_exists', fields: { number: 'unit_exists' } });
+
+    await typeText('Unit number', '7');
+    await pressButton('Save');
+
+    expect(await screen.findAllByText('Another unit already has this address.')).not.toHaveLength(0);
+    expect(screen.getByLabelText('Unit number')).toHaveDisplayValue('7');
+  });
+
   test("a unit's gate log is filtered by the unit", async () => {
     const { api } = await openAsStaff('/staff/units/unit-1');
 

@@ -8,6 +8,7 @@ import {
   fetchUnits,
   importUnits,
   type OwnershipKey,
+  updateUnit,
 } from '@/api/services/units';
 import type { PickedDocument } from '@/services/documents';
 
@@ -18,6 +19,9 @@ export const useUnitsQuery = (search: string) => useListQuery('units', { search 
 export const useUnitQuery = (id: string) => useDetailQuery('units', id, fetchUnit);
 
 export const useCreateUnitMutation = () => useWriteMutation(['units', 'registrations'], createUnit);
+
+export const useUpdateUnitMutation = () =>
+  useWriteMutation(['units', 'users', 'registrations', 'gate-events'], updateUnit);
 
 /** Never served from the cache, because staff decide on these counts. */
 export function useOwnershipEffectsQuery(key: OwnershipKey) {

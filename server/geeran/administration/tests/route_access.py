@@ -16,6 +16,7 @@ ROUTE_ACCESS = {
     "POST /units": STAFF,
     "POST /units/import": STAFF,
     "GET /units/{id}": STAFF,
+    "PATCH /units/{id}": STAFF,
     "GET /units/{id}/owners/{userId}": STAFF,
     "DELETE /units/{id}/owners/{userId}": STAFF,
     "GET /queue-counts": STAFF,

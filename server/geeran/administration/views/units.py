@@ -20,8 +20,8 @@ from geeran.units.imports.services import import_units
 from geeran.units.imports.tables import MAX_FILE_BYTES
 from geeran.units.models import Unit
 from geeran.units.reasons import UnitReason
-from geeran.units.serializers import CreateUnitSerializer
-from geeran.units.services import create_unit
+from geeran.units.serializers import CreateUnitSerializer, UpdateUnitSerializer
+from geeran.units.services import create_unit, update_unit
 
 
 class ImportParser(MultiPartParser):
@@ -40,7 +40,7 @@ class ImportParser(MultiPartParser):
 class UnitViewSet(ApiViewSet[Unit]):
     queryset = Unit.objects.none()
     serializer_class = ManagedUnitSerializer
-    roles = dict.fromkeys(["list", "create", "retrieve", "import_file"], STAFF)
+    roles = dict.fromkeys(["list", "create", "retrieve", "partial_update", "import_file"], STAFF)
 
     def get_queryset(self) -> QuerySet[Unit]:
         return list_units()
@@ -56,6 +56,12 @@ class UnitViewSet(ApiViewSet[Unit]):
         return self.build_created_response(lambda: create_unit(**body))
 
     def retrieve(self, request: Request, pk: str) -> Response:
+        return self.build_response(self.get_object())
+
+    @extend_schema(request=UpdateUnitSerializer)
+    def partial_update(self, request: Request, pk: str) -> Response:
+        """Corrects the address or the contact. An empty contactName or contactPhone erases it."""
+        update_unit(unit_id=pk, changes=self.validate_body(UpdateUnitSerializer))
         return self.build_response(self.get_object())
 
     @extend_schema(request=ImportUnitsSerializer)

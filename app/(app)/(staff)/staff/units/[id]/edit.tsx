@@ -1,0 +1,1 @@
+export { UnitEditorScreen as default } from '@/features/units/UnitEditorScreen';
