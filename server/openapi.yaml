@@ -3405,7 +3405,7 @@ components:
       properties:
         version:
           type: integer
-          description: The version that staff saw. A later one is refused.
+          description: The version that staff saw, 1 by default. A later one is refused.
     AssignmentRequest:
       type: object
       properties:
@@ -5117,6 +5117,10 @@ components:
             type: string
             format: uuid
           maxItems: 8
+        version:
+          type: integer
+          description: The version that the edit started from. A later one is not
+            overwritten.
     PatchedUpdateTenantRequest:
       type: object
       properties:
@@ -5775,6 +5779,7 @@ components:
           - lease_ended
           - lease_reversed
           - listing_changed
+          - listing_edit_conflict
           - method_not_allowed
           - no_shared_pass
           - not_found

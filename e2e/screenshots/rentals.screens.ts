@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { callApi, createOwner } from '../support/api';
 import { getButton, getField } from '../support/fixtures';
+import { getSampleToken } from '../support/stack';
 
 import { captureScreen, type Messages } from './captureScreen';
 
@@ -40,3 +41,36 @@ captureScreen('listing-rejected', {
 captureScreen('listing-form', { login: 'coOwner', path: '/rentals/new' });
 captureScreen('staff-rentals', { login: 'staff', path: '/staff/rentals' });
 captureScreen('staff-listing', { login: 'staff', path: findListingPath('/staff/rentals', 'status=pending') });
+
+// These come last, because they add listings to the lists above.
+async function createListing(token: string): Promise<string> {
+  const { units } = await callApi(token, 'GET /me');
+  const details = { bedrooms: 2, price: '12000', period: 'month', description: 'Furnished, with a garden.' };
+  return (await callApi(token, 'POST /listings', { unitId: units[0].id, ...details })).id;
+}
+
+function editOpenListing(page: Page) {
+  const [, id] = /rentals\/([^/]+)/.exec(page.url())!;
+  const changes = { price: '14000', description: 'Furnished, with a garden and a new kitchen.' };
+  return callApi(getSampleToken('owner'), `PATCH /listings/${id}`, changes);
+}
+
+captureScreen('listing-edit-conflict', {
+  login: 'owner',
+  path: async (token) => `/rentals/${await createListing(token)}/edit`,
+  async prepare(page, { rentals }) {
+    await getField(page, rentals.form.price).fill('9000');
+    await editOpenListing(page);
+    await getButton(page, rentals.form.submit).click();
+    await getButton(page, rentals.conflict.replace).waitFor();
+  },
+});
+captureScreen('staff-listing-edited', {
+  login: 'staff',
+  path: async () => `/staff/rentals/${await createListing(getSampleToken('owner'))}`,
+  async prepare(page, { rentals, staff }) {
+    await getButton(page, staff.approve).waitFor();
+    await editOpenListing(page);
+    await getButton(page, rentals.review.checked).waitFor();
+  },
+});

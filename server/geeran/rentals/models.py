@@ -6,6 +6,8 @@ from geeran.accounts.models import User
 from geeran.common.models import Record
 from geeran.units.models import Unit
 
+FIRST_VERSION = 1
+
 
 class RentalPeriod(models.TextChoices):
     MONTH = "month"
@@ -33,7 +35,7 @@ class RentalListing(Record):
     status = models.TextField(choices=ListingStatus, default=ListingStatus.PENDING)
     rejection_reason = models.TextField(default="")
     # Grows with each edit. An approval names the version that staff saw.
-    version = models.PositiveIntegerField(default=1)
+    version = models.PositiveIntegerField(default=FIRST_VERSION)
 
     class Meta:
         constraints = [

@@ -34,7 +34,7 @@ class ListingSerializer(Serializer):
     createdAt = fields.InstantField(source="created_at")
 
 
-class UpdateListingSerializer(Serializer):
+class ListingDetailsSerializer(Serializer):
     bedrooms = BedroomsField()
     price = fields.MoneyField(min_value=Decimal("0.01"))
     period = serializers.ChoiceField(RentalPeriod.choices)
@@ -42,12 +42,18 @@ class UpdateListingSerializer(Serializer):
     photoKeys = PhotoKeysField(source="photo_keys", max_length=MAX_PHOTO_COUNT, required=False)
 
 
-class CreateListingSerializer(UpdateListingSerializer):
+class UpdateListingSerializer(ListingDetailsSerializer):
+    version = fields.IntegerField(help_text="The version that the edit started from. A later one is not overwritten.")
+
+
+class CreateListingSerializer(ListingDetailsSerializer):
     unitId = serializers.UUIDField(source="unit_id")
 
 
 class ApproveListingSerializer(Serializer):
-    version = fields.IntegerField(required=False, help_text="The version that staff saw. A later one is refused.")
+    version = fields.IntegerField(
+        required=False, help_text="The version that staff saw, 1 by default. A later one is refused."
+    )
 
 
 class ListingQuerySerializer(Serializer):

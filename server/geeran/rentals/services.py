@@ -10,7 +10,7 @@ from geeran.common.errors import CommonReason, RefusalError
 from geeran.media.services import attach_photos, delete_photos
 from geeran.notifications.models import NotificationKind
 from geeran.notifications.services import notify_users, publish_change
-from geeran.rentals.models import ListingStatus, RentalListing
+from geeran.rentals.models import FIRST_VERSION, ListingStatus, RentalListing
 from geeran.rentals.reasons import RentalReason
 from geeran.units.models import Unit
 from geeran.units.selectors import list_owner_ids, lock_owned_unit
@@ -59,12 +59,15 @@ def create_listing(*, owner: User, unit_id: UUID, photo_keys: Sequence[UUID] = (
 
 
 @transaction.atomic
-def update_listing(*, editor: User, listing_id: UUID, **changes: Any) -> None:
+def update_listing(*, editor: User, listing_id: UUID, version: int | None = None, **changes: Any) -> None:
     """Return the listing to review. Saving it unchanged does so only if it was rejected."""
     listing = lock_listing(listing_id, *ListingStatus)
     is_unchanged = all(getattr(listing, field_name) == value for field_name, value in changes.items())
     if is_unchanged and listing.status != ListingStatus.REJECTED:
         return
+    # Checked second, so that the retry of an edit whose response was lost succeeds.
+    if version not in (None, listing.version):
+        raise RefusalError(RentalReason.LISTING_EDIT_CONFLICT)
     attach_photos(user=editor, keys=changes.get("photo_keys", listing.photo_keys), current_keys=listing.photo_keys)
     for field_name, value in changes.items():
         setattr(listing, field_name, value)
@@ -73,9 +76,9 @@ def update_listing(*, editor: User, listing_id: UUID, **changes: Any) -> None:
 
 
 @transaction.atomic
-def approve_listing(*, listing_id: UUID, version: int | None = None) -> None:
+def approve_listing(*, listing_id: UUID, version: int = FIRST_VERSION) -> None:
     listing = lock_listing(listing_id, ListingStatus.PENDING)
-    if version not in (None, listing.version):
+    if version != listing.version:
         raise RefusalError(RentalReason.LISTING_CHANGED)
     notify_decision(listing, NotificationKind.LISTING_APPROVED)
     save_with_status(listing, ListingStatus.LIVE)

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { type PropsWithChildren, useRef } from 'react';
 import * as z from 'zod/mini';
 
 import type { Listing } from '@/api/services/listings';
@@ -19,6 +20,7 @@ import { amountSchema, createTextSchema } from '@/utils/fieldSchemas';
 import { goBack } from '@/utils/navigation';
 import { formatPhone } from '@/utils/text';
 
+import { EditConflictSheet } from './EditConflictSheet';
 import { getPeriodOptions, PERIODS } from './listingDisplay';
 
 const MAX_BEDROOM_COUNT = 20;
@@ -33,31 +35,16 @@ const listingSchema = z.object({
   photos: photosSchema,
 });
 
-function ListingForm({ unitId, listing }: { unitId: string; listing?: Listing }) {
+type ListingValues = z.infer<typeof listingSchema>;
+
+interface ListingFormProps extends PropsWithChildren {
+  form: ReturnType<typeof usePhotoForm<ListingValues>>;
+  /** Absent for a new listing. */
+  listing?: Listing;
+}
+
+function ListingForm({ form, listing, children }: ListingFormProps) {
   const account = useAccount();
-  const creation = useCreateListingMutation();
-  const update = useUpdateListingMutation();
-  const form = usePhotoForm({
-    schema: listingSchema,
-    draftId: listing ? undefined : `listing:${unitId}`,
-    defaultValues: {
-      unitId,
-      bedrooms: listing?.bedrooms ?? 2,
-      price: listing?.price ?? '',
-      period: listing?.period ?? 'month',
-      description: listing?.description ?? '',
-      photos: listing?.photoKeys.map((key) => ({ key })) ?? [],
-    },
-    async onSubmit(submission) {
-      if (listing) {
-        await update.mutateAsync({ id: listing.id, ...submission.body });
-        goBack();
-      } else {
-        const { id } = await creation.mutateAsync(submission);
-        router.replace(`/rentals/${id}`);
-      }
-    },
-  });
   const { control } = form;
 
   return (
@@ -97,12 +84,60 @@ function ListingForm({ unitId, listing }: { unitId: string; listing?: Listing })
         text={t('rentals.form.phoneNotice', { phone: formatPhone(listing?.ownerPhone ?? account.phone) })}
       />
       {listing && <Note icon="eye-off-outline" text={t('rentals.form.reviewNotice')} />}
+      {children}
     </FormScreen>
   );
 }
 
+function NewListingForm({ unitId }: { unitId: string }) {
+  const creation = useCreateListingMutation();
+  const form = usePhotoForm({
+    schema: listingSchema,
+    draftId: `listing:${unitId}`,
+    defaultValues: { unitId, bedrooms: 2, price: '', period: 'month', description: '', photos: [] },
+    async onSubmit(submission) {
+      const { id } = await creation.mutateAsync(submission);
+      router.replace(`/rentals/${id}`);
+    },
+  });
+
+  return <ListingForm form={form} />;
+}
+
+function ListingEditor({ listing }: { listing: Listing }) {
+  const { id, unitId, bedrooms, price, period, description, photoKeys, version } = listing;
+  const update = useUpdateListingMutation();
+  // Does not follow a refetch, so the server refuses to overwrite an edit that this user has not seen.
+  const baseVersion = useRef(version);
+  const form = usePhotoForm({
+    schema: listingSchema,
+    defaultValues: { unitId, bedrooms, price, period, description, photos: photoKeys.map((key) => ({ key })) },
+    async onSubmit({ body }) {
+      await update.mutateAsync({ id, version: baseVersion.current, ...body });
+      goBack();
+    },
+  });
+  const isConflictLoaded = update.error?.code === 'listing_edit_conflict' && update.variables?.version !== version;
+
+  function replaceSavedVersion() {
+    baseVersion.current = version;
+    // The server has deleted the photos that the other edit removed.
+    form.photoList.updatePhotos((photos) => photos.filter(({ fileName, key }) => fileName || photoKeys.includes(key!)));
+    update.reset();
+    form.submit();
+  }
+
+  return (
+    <ListingForm form={form} listing={listing}>
+      {isConflictLoaded && (
+        <EditConflictSheet listing={listing} onReplace={replaceSavedVersion} onClose={update.reset} />
+      )}
+    </ListingForm>
+  );
+}
+
 export function NewListingScreen() {
-  return <UnitRequired title={t('rentals.new')}>{(unit) => <ListingForm unitId={unit.id} />}</UnitRequired>;
+  return <UnitRequired title={t('rentals.new')}>{(unit) => <NewListingForm unitId={unit.id} />}</UnitRequired>;
 }
 
 export function ListingEditorScreen() {
@@ -110,7 +145,7 @@ export function ListingEditorScreen() {
 
   return (
     <RecordLoader title={t('rentals.form.editTitle')} query={useListingQuery(id)}>
-      {(listing) => <ListingForm unitId={listing.unitId} listing={listing} />}
+      {(listing) => <ListingEditor listing={listing} />}
     </RecordLoader>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { Listing } from '@/api/services/listings';
 import { Button } from '@/components/Button/Button';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
+import { Note } from '@/components/Note/Note';
 import { ReasonSheet } from '@/components/ReasonSheet/ReasonSheet';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
 import { Screen } from '@/components/Screen/Screen';
@@ -26,6 +27,7 @@ function ReviewActions({ listing }: { listing: Listing }) {
   const approval = useApproveListingMutation();
   const rejection = useRejectListingMutation();
   const [isRejecting, setIsRejecting] = useState(false);
+  const [seenVersion, setSeenVersion] = useState(listing.version);
   const isPending = listing.status === 'pending';
   const rejectLabel = t(isPending ? 'staff.reject' : 'rentals.review.takeDown');
 
@@ -38,6 +40,19 @@ function ReviewActions({ listing }: { listing: Listing }) {
     finishReview(t('rentals.review.rejected'));
   }
 
+  // A live update can replace the listing between reading it and tapping Approve.
+  if (listing.version !== seenVersion && !isRejecting) {
+    return (
+      <>
+        <Note icon="alert-circle" tone="warning" text={t('errors.listing_changed')} />
+        <Button
+          variant="secondary"
+          label={t('rentals.review.checked')}
+          onPress={() => setSeenVersion(listing.version)}
+        />
+      </>
+    );
+  }
   return (
     <Row>
       <Button

@@ -3,7 +3,14 @@ import { fireEvent } from '@testing-library/react-native';
 import type { Listing } from '@/api/services/listings';
 
 import { buildListing } from '../../../dev/api/resources/rentals';
-import { chooseOption, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  chooseOption,
+  createTestApp,
+  pressButton,
+  screen,
+  typeText,
+} from '../../../dev/testing/renderApp';
 
 const NEIGHBOUR_LISTING = { status: 'live', unitId: 'other', ownerId: 'other', ownerPhone: '+201005550113' } as const;
 
@@ -14,6 +21,14 @@ async function openWithListing(path: string, overrides: Partial<Listing> = {}) {
   app.api.rentals.listings.push(listing);
   await app.open(path.replace('{id}', listing.id));
   return app;
+}
+
+/** Changes the listing on the server, and announces that over the socket. */
+async function saveConcurrentEdit({ api, sockets }: ReturnType<typeof createTestApp>, changes: Partial<Listing>) {
+  Object.assign(api.rentals.listings[0], changes, { version: 2 });
+  sockets[0].accept();
+  sockets[0].announce(['listings']);
+  await advanceTime(1000);
 }
 
 async function fillNewListing() {
@@ -148,7 +163,50 @@ describe('My listings', () => {
   });
 });
 
+describe("An edit that meets a co-owner's", () => {
+  async function sendConflictingEdit() {
+    const app = await openWithListing('/rentals/{id}/edit', { photoKeys: ['kept', 'removed'] });
+    await typeText('Description', 'Newly painted.');
+    await saveConcurrentEdit(app, { description: 'With a new kitchen.', photoKeys: ['kept'] });
+    app.api.failRoute('PATCH /listings/{id}', { status: 409, code: 'listing_edit_conflict' });
+    await pressButton('Send for review');
+    return app;
+  }
+
+  test('shows the other version and keeps what was typed', async () => {
+    await sendConflictingEdit();
+    expect(await screen.findByText('With a new kitchen.')).toBeOnTheScreen();
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Newly painted.');
+  });
+
+  test('replaces the other version only on request, without its deleted photos', async () => {
+    const { api } = await sendConflictingEdit();
+    api.restoreRoute('PATCH /listings/{id}');
+
+    await pressButton('Replace it with mine');
+
+    expect(api.listRequests('PATCH /listings/{id}').map(({ body }) => body)).toMatchObject([
+      { version: 1 },
+      { version: 2, description: 'Newly painted.', photoKeys: ['kept'] },
+    ]);
+  });
+});
+
 describe('Rentals review', () => {
+  test('offers no approval of a version that arrived meanwhile until staff have checked it', async () => {
+    const app = await openWithListing('/staff/rentals/{id}');
+    await screen.findByText('Approve');
+
+    await saveConcurrentEdit(app, { price: '1.00' });
+    expect(screen.queryByText('Approve')).toBeNull();
+    await pressButton('I have checked it');
+
+    expect(screen.getByText('Approve')).toBeOnTheScreen();
+  });
+
   test('approves the version on screen and returns to the queue', async () => {
     const app = await openWithListing('/staff/rentals', { version: 3 });
 

@@ -63,7 +63,13 @@ export const rentals = defineMessages(
       reviewNotice: 'An edited listing is hidden until management approves it again.',
       submit: 'Send for review',
     },
+    conflict: {
+      title: 'This listing has changed',
+      message: 'This version was saved while you were editing. Your changes were not sent, and are still in the form.',
+      replace: 'Replace it with mine',
+    },
     review: {
+      checked: 'I have checked it',
       emptyTitle: 'No listings to review',
       emptyMessage: 'New and edited listings appear here.',
       approved: 'The listing is live',
@@ -75,6 +81,7 @@ export const rentals = defineMessages(
     },
     errors: {
       unit_already_listed: 'This unit already has a live listing. That one must be paused or removed first.',
+      listing_edit_conflict: 'Not sent: a co-owner has just edited this listing.',
       listing_changed: 'The owner has just edited this listing. Check it again before you approve.',
     },
   },
@@ -141,7 +148,13 @@ export const rentals = defineMessages(
       reviewNotice: 'يُخفى الإعلان بعد تعديله حتى توافق عليه الإدارة من جديد.',
       submit: 'إرسال للمراجعة',
     },
+    conflict: {
+      title: 'تغيّر هذا الإعلان',
+      message: 'حُفظت هذه النسخة أثناء تعديلك. لم تُرسل تعديلاتك، وما زالت في النموذج.',
+      replace: 'إرسال نسختي بدلًا منها',
+    },
     review: {
+      checked: 'راجعت الإعلان',
       emptyTitle: 'لا توجد إعلانات للمراجعة',
       emptyMessage: 'تظهر هنا الإعلانات الجديدة والمعدّلة.',
       approved: 'تم نشر الإعلان',
@@ -153,6 +166,7 @@ export const rentals = defineMessages(
     },
     errors: {
       unit_already_listed: 'لهذه الوحدة إعلان منشور بالفعل. يجب إيقافه أو حذفه أولًا.',
+      listing_edit_conflict: 'لم يتم الإرسال: عدّل مالك شريك هذا الإعلان للتو.',
       listing_changed: 'عدّل المالك هذا الإعلان للتو. راجعه مرة أخرى قبل الموافقة.',
     },
   },

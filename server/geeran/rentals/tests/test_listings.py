@@ -94,11 +94,42 @@ def test_concurrent_approvals_give_a_unit_one_live_listing(staff, create_own_lis
     assert Counter(map(get_refusal, responses)) == {(200, None): 1, (409, "unit_already_listed"): 7}
 
 
-def test_approval_of_an_earlier_version_is_refused(owner_client, staff_client, create_own_listing):
+@pytest.mark.parametrize("body", [{"version": 1}, {}])
+def test_approval_of_an_earlier_version_is_refused(owner_client, staff_client, create_own_listing, body):
     listing = create_own_listing(status="pending")
     owner_client.patch(f"/listings/{listing.id}", {"price": "1"})
 
-    assert get_refusal(send_action(staff_client, listing, "approve", version=1)) == (409, "listing_changed")
+    assert get_refusal(send_action(staff_client, listing, "approve", **body)) == (409, "listing_changed")
+
+
+def test_edited_listing_is_approved_by_its_version(owner_client, staff_client, create_own_listing):
+    listing = create_own_listing(status="pending")
+    version = owner_client.patch(f"/listings/{listing.id}", {"price": "1"}).json()["version"]
+
+    assert send_action(staff_client, listing, "approve", version=version).json()["status"] == "live"
+
+
+def test_unedited_listing_is_approved_without_a_body(staff_client, create_own_listing):
+    listing = create_own_listing(status="pending")
+
+    assert staff_client.post(f"/listings/{listing.id}/approve").json()["status"] == "live"
+
+
+def test_edit_does_not_overwrite_a_concurrent_edit(owner_client, unit, create_own_listing):
+    path = f"/listings/{create_own_listing().id}"
+    create_client(create_owner(unit)).patch(path, {"price": "1", "version": 1})
+
+    response = owner_client.patch(path, {"price": "2", "version": 1})
+
+    assert get_refusal(response) == (409, "listing_edit_conflict")
+    assert owner_client.get(path).json()["price"] == "1.00"
+
+
+def test_retry_of_a_saved_edit_is_no_conflict(owner_client, create_own_listing):
+    path = f"/listings/{create_own_listing().id}"
+    owner_client.patch(path, {"price": "1", "version": 1})
+
+    assert owner_client.patch(path, {"price": "1", "version": 1}).json()["version"] == 2
 
 
 def test_unchanged_paused_listing_resumes_without_review(owner_client, create_own_listing):
