@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { GateEvent } from '@/api/services/gateEvents';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { LabelledValue } from '@/components/LabelledValue/LabelledValue';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
 import { RowGroup } from '@/components/ListRow/ListRow';
@@ -15,7 +15,6 @@ import { useCompoundNow } from '@/hooks/useClock';
 import { t } from '@/i18n';
 import { formatDayAndTime } from '@/utils/compoundTime';
 import { isolateLtr, isolateName, joinDetails } from '@/utils/text';
-import { showSuccessToast } from '@/utils/toasts';
 
 function EventDetails({ event }: { event: GateEvent }) {
   const now = useCompoundNow();
@@ -53,20 +52,16 @@ export function GateEventSheet({ event, onClose }: { event: GateEvent; onClose()
 
   if (pendingAction) {
     const { mutation, icon, tone, result } = actions[pendingAction];
-    const reportSuccess = () => {
-      showSuccessToast(t(`guard.records.${result}`));
-      onClose();
-    };
     return (
-      <ConfirmationDialog
+      <ConfirmedAction
         icon={icon}
         tone={tone}
         title={t(`guard.records.${pendingAction}Title`, { name: isolateName(name) })}
         message={t(`guard.records.${pendingAction}Message`, { name: isolateName(name) })}
         confirmLabel={t(`guard.records.${pendingAction}`)}
-        isBusy={mutation.isPending}
-        onConfirm={() => mutation.mutate(event.id, { onSuccess: reportSuccess })}
-        onCancel={() => setPendingAction(undefined)}
+        successMessage={t(`guard.records.${result}`)}
+        onConfirm={() => mutation.mutateAsync(event.id, { onSuccess: onClose })}
+        onClose={() => setPendingAction(undefined)}
       />
     );
   }

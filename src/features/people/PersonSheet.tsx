@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Person } from '@/api/services/users';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { LabelledValue } from '@/components/LabelledValue/LabelledValue';
 import { Row } from '@/components/Layout/Layout';
 import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
@@ -25,8 +25,8 @@ export function PersonSheet({ person, onClose }: { person: Person; onClose(): vo
   const [isConfirming, setIsConfirming] = useState(false);
   const name = isolateName(person.fullName);
 
-  function reportChange(change: 'disabled' | 'enabled') {
-    showSuccessToast(t(`administration.people.${change}`, { name }));
+  function reportEnabled() {
+    showSuccessToast(t('administration.people.enabled', { name }));
     onClose();
   }
 
@@ -37,19 +37,14 @@ export function PersonSheet({ person, onClose }: { person: Person; onClose(): vo
 
   if (isConfirming) {
     return (
-      <ConfirmationDialog
+      <ConfirmedAction
         icon="ban"
         title={t('administration.people.disableTitle', { name })}
         message={t(`administration.people.disableMessages.${person.role}`)}
         confirmLabel={t('administration.people.disable')}
-        isBusy={disableUser.isPending}
-        onConfirm={() =>
-          disableUser.mutate(person.id, {
-            onSuccess: () => reportChange('disabled'),
-            onError: () => setIsConfirming(false),
-          })
-        }
-        onCancel={() => setIsConfirming(false)}
+        successMessage={t('administration.people.disabled', { name })}
+        onConfirm={() => disableUser.mutateAsync(person.id, { onSuccess: onClose })}
+        onClose={() => setIsConfirming(false)}
       />
     );
   }
@@ -86,7 +81,7 @@ export function PersonSheet({ person, onClose }: { person: Person; onClose(): vo
         <Button
           label={t('administration.people.enable')}
           isBusy={enableUser.isPending}
-          onPress={() => enableUser.mutate(person.id, { onSuccess: () => reportChange('enabled') })}
+          onPress={() => enableUser.mutate(person.id, { onSuccess: reportEnabled })}
         />
       )}
     </Sheet>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Listing } from '@/api/services/listings';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
 import { Note } from '@/components/Note/Note';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
@@ -19,7 +19,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useDialer } from '@/hooks/useDialer';
 import { t } from '@/i18n';
 import { goBack } from '@/utils/navigation';
-import { showSuccessToast } from '@/utils/toasts';
 
 import { ListingDetails } from './ListingDetails';
 import { formatBedrooms, getStatusChip } from './listingDisplay';
@@ -62,11 +61,6 @@ function OwnListing({ listing, onRefresh }: ListingContentProps) {
   const deletion = useDeleteListingMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function leaveScreen() {
-    showSuccessToast(t('rentals.deleted'));
-    goBack();
-  }
-
   return (
     <Screen
       title={t('rentals.myListing')}
@@ -79,16 +73,14 @@ function OwnListing({ listing, onRefresh }: ListingContentProps) {
       </ListingDetails>
       <Button isCompact variant="dangerText" label={t('rentals.delete')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="trash"
           title={t('rentals.deleteTitle')}
           message={t('rentals.deleteMessage')}
           confirmLabel={t('rentals.delete')}
-          isBusy={deletion.isPending}
-          onConfirm={() =>
-            deletion.mutate(listing.id, { onSuccess: leaveScreen, onSettled: () => setIsConfirming(false) })
-          }
-          onCancel={() => setIsConfirming(false)}
+          successMessage={t('rentals.deleted')}
+          onConfirm={() => deletion.mutateAsync(listing.id, { onSuccess: goBack })}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

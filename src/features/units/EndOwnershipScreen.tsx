@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { OwnershipEffects, OwnershipKey } from '@/api/services/units';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { ExplanationRow } from '@/components/ExplanationRow/ExplanationRow';
 import { IntroCard } from '@/components/IntroCard/IntroCard';
 import { RowGroup } from '@/components/ListRow/ListRow';
@@ -15,7 +15,6 @@ import { useEndOwnershipMutation, useOwnershipEffectsQuery } from '@/hooks/queri
 import { t } from '@/i18n';
 import { goBack } from '@/utils/navigation';
 import { isolateLtr, isolateName } from '@/utils/text';
-import { showSuccessToast } from '@/utils/toasts';
 
 function EffectRows({ effects }: { effects: OwnershipEffects }) {
   const tenantOutcome = effects.successorName ? 'transferred' : 'ended';
@@ -55,16 +54,6 @@ function OwnershipPreview({ ownershipKey, effects }: { ownershipKey: OwnershipKe
     ? t('administration.ownership.coOwnerIntro', { name: isolateName(effects.successorName) })
     : t('administration.ownership.intro');
 
-  function confirmEnd() {
-    endOwnership.mutate(ownershipKey, {
-      onSuccess: () => {
-        showSuccessToast(t('administration.ownership.done'));
-        goBack();
-      },
-      onSettled: () => setIsConfirming(false),
-    });
-  }
-
   return (
     <Screen title={title} footer={<Button variant="danger" label={title} onPress={() => setIsConfirming(true)} />}>
       <IntroCard icon="swap-horizontal" tone="warning" title={`${names.name}\n${names.unit}`} message={intro} />
@@ -72,14 +61,14 @@ function OwnershipPreview({ ownershipKey, effects }: { ownershipKey: OwnershipKe
       <EffectRows effects={effects} />
       <Note text={t('administration.ownership.kept')} />
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="person-remove"
           title={t('administration.ownership.confirmTitle')}
           message={t('administration.ownership.confirmMessage', names)}
           confirmLabel={title}
-          isBusy={endOwnership.isPending}
-          onConfirm={confirmEnd}
-          onCancel={() => setIsConfirming(false)}
+          successMessage={t('administration.ownership.done')}
+          onConfirm={() => endOwnership.mutateAsync(ownershipKey, { onSuccess: goBack })}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

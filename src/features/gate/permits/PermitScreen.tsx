@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import type { GatePass } from '@/api/services/passes';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
 import { Note } from '@/components/Note/Note';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
@@ -14,7 +14,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { formatAbsoluteTime } from '@/utils/compoundTime';
 import { getFirstName, isolateName } from '@/utils/text';
-import { showSuccessToast } from '@/utils/toasts';
 
 import { PassCard } from '../PassCard';
 import { PassStatusChip, usePassStatus } from '../PassStatusChip';
@@ -26,26 +25,18 @@ function RevokeButton({ permit }: { permit: GatePass }) {
   const revocation = useRevokePassMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function revokePermit() {
-    revocation.mutate(permit.id, {
-      onSuccess: () => showSuccessToast(t('gate.permits.revoked')),
-      onSettled: () => setIsConfirming(false),
-    });
-  }
-
   return (
     <>
       <Button variant="dangerOutline" label={t('gate.permits.revoke')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="ban"
           title={t('gate.permits.revokeTitle')}
           message={t('gate.permits.revokeMessage', { name: isolateName(permit.holderName) })}
           confirmLabel={t('gate.permits.revoke')}
-          cancelLabel={t('common.back')}
-          isBusy={revocation.isPending}
-          onConfirm={revokePermit}
-          onCancel={() => setIsConfirming(false)}
+          successMessage={t('gate.permits.revoked')}
+          onConfirm={() => revocation.mutateAsync(permit.id)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

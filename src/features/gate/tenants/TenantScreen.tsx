@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Tenant } from '@/api/services/tenants';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
 import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
@@ -14,7 +14,6 @@ import { t } from '@/i18n';
 import { formatDate } from '@/utils/compoundTime';
 import { goBack } from '@/utils/navigation';
 import { formatPhone, isolateName } from '@/utils/text';
-import { showSuccessToast } from '@/utils/toasts';
 
 import { PassCard } from '../PassCard';
 import { PassStatusChip, usePassStatus } from '../PassStatusChip';
@@ -28,11 +27,6 @@ function TenantContent({ tenant }: { tenant: Tenant }) {
   const details = { from: formatDate(tenant.leaseStart), until: formatDate(tenant.leaseEnd) };
   const { cardRef, sharePass } = useSharePass(tenant.gatePass, details);
   const name = isolateName(tenant.name);
-
-  function leaveScreen() {
-    showSuccessToast(t('gate.tenants.removed'));
-    goBack();
-  }
 
   const footer = (
     <Row>
@@ -64,16 +58,14 @@ function TenantContent({ tenant }: { tenant: Tenant }) {
         />
       </RowGroup>
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="person-remove"
           title={t('gate.tenants.removeTitle')}
           message={t('gate.tenants.removeMessage', { name })}
           confirmLabel={t('gate.tenants.remove')}
-          isBusy={removal.isPending}
-          onConfirm={() =>
-            removal.mutate(tenant.id, { onSuccess: leaveScreen, onSettled: () => setIsConfirming(false) })
-          }
-          onCancel={() => setIsConfirming(false)}
+          successMessage={t('gate.tenants.removed')}
+          onConfirm={() => removal.mutateAsync(tenant.id, { onSuccess: goBack })}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>
