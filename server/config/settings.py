@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 import django_stubs_ext
 import environ
+from botocore.config import Config
 
 from geeran.common.log_filters import redact_pass_ids
 
@@ -77,6 +78,8 @@ if S3_BUCKET := env.str("S3_BUCKET", default=""):
             "bucket_name": S3_BUCKET,
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
             "region_name": env.str("S3_REGION", default=None),
+            # By default an unresponsive service holds a web thread, which the gate needs, for five minutes.
+            "client_config": Config(connect_timeout=2, read_timeout=3, retries={"total_max_attempts": 2}),
         },
     }
 

@@ -14,9 +14,9 @@ from geeran.media.storage import delete_files, save_files
 
 def create_photo(*, uploader: User, file: IO[bytes]) -> Photo:
     variants = create_variants(file)
-    with transaction.atomic():
-        photo = Photo.objects.create(uploader=uploader)
-        save_files(photo.id, variants)
+    # A write that timed out can still complete. The row outlives the failure, so that such a file gets deleted.
+    photo = Photo.objects.create(uploader=uploader)
+    save_files(photo.id, variants)
     return photo
 
 

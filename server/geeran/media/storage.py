@@ -4,7 +4,7 @@ from contextlib import contextmanager
 from typing import IO
 from uuid import UUID
 
-from botocore.exceptions import BotoCoreError, ClientError  # type: ignore[import-untyped]
+from botocore.exceptions import BotoCoreError, ClientError
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
