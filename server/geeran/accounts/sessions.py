@@ -8,10 +8,15 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from geeran.accounts.models import Session, User
 from geeran.common.errors import CommonReason, RefusalError
+from geeran.common.queries import find_one
 
 IDLE_TIMEOUT = timedelta(days=90)
 # Writing last_used_at once a day keeps an UPDATE out of almost every request.
 USE_RECORDING_INTERVAL = timedelta(days=1)
+# Every request runs this query, and pays for each column. Reading another field of the user costs a query.
+SESSIONS_WITH_USER = Session.objects.select_related("user").only(
+    "last_used_at", "user__role", "user__status", "user__full_name", "user__language"
+)
 
 
 def start_session(*, user: User) -> str:
@@ -26,14 +31,13 @@ def resume_session(*, raw_token: str) -> Session:
     """Return the session of `raw_token`, with its user's current role and status."""
     try:
         token = AccessToken(raw_token)  # type: ignore[arg-type]
-        session = Session.objects.select_related("user").get(id=token["session_id"])
-    except (TokenError, Session.DoesNotExist) as error:
+    except TokenError as error:
         raise RefusalError(CommonReason.UNAUTHENTICATED) from error
 
+    session = find_one(SESSIONS_WITH_USER.filter(id=token["session_id"]))
     now = timezone.now()
-    idle_time = now - session.last_used_at
-    if idle_time >= IDLE_TIMEOUT:
+    if session is None or now - session.last_used_at >= IDLE_TIMEOUT:
         raise RefusalError(CommonReason.UNAUTHENTICATED)
-    if idle_time >= USE_RECORDING_INTERVAL:
+    if now - session.last_used_at >= USE_RECORDING_INTERVAL:
         Session.objects.filter(id=session.id).update(last_used_at=now)
     return session

@@ -42,13 +42,16 @@ class AccountViewSet(ApiViewSet[User]):
     roles = dict.fromkeys(["retrieve", "partial_update", "destroy", "sign_out", "sign_out_others"], ALL_ROLES)
     unapproved_actions = roles.keys() - {"sign_out_others"}
 
+    def get_object(self) -> User:
+        return User.objects.get(id=self.user.id)
+
     def retrieve(self, request: Request) -> Response:
-        return self.build_response(self.user)
+        return self.build_response(self.get_object())
 
     @extend_schema(request=UpdateAccountSerializer)
     def partial_update(self, request: Request) -> Response:
         update_profile(user=self.user, changes=self.validate_body(UpdateAccountSerializer))
-        return self.build_response(self.user)
+        return self.build_response(self.get_object())
 
     def destroy(self, request: Request) -> Response:
         """Ends the caller's ownerships and erases their personal data."""

@@ -2,11 +2,10 @@
 
 import math
 from datetime import datetime, timedelta
-from typing import TypeVar
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Model, QuerySet, Subquery, TextField, Value
+from django.db.models import Subquery, TextField, Value
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -14,6 +13,7 @@ from django.utils import timezone
 from geeran.accounts.models import User
 from geeran.common.errors import CommonReason, RefusalError
 from geeran.common.jobs import enqueue_after_commit
+from geeran.common.queries import find_one
 from geeran.gate.models import (
     DenialReason,
     Direction,
@@ -29,8 +29,6 @@ from geeran.gate.reasons import GateReason
 from geeran.gate.tasks import dispatch_movement
 from geeran.notifications.models import NotificationKind
 from geeran.notifications.services import notify_users
-
-ModelT = TypeVar("ModelT", bound=Model)
 
 RECORDING_TIMEOUT = timedelta(minutes=2)
 TYPED_FAILURE_PERIOD = timedelta(minutes=5)
@@ -54,11 +52,6 @@ LOCKED_SCANS = (
         "gate_pass__issuer__status",
     )
 )
-
-
-def find_one(queryset: QuerySet[ModelT]) -> ModelT | None:
-    """Like first(), without the cost of its ORDER BY, for a queryset that matches at most one row."""
-    return next(iter(queryset), None)
 
 
 def find_status_denial(gate_pass: GatePass) -> DenialReason | None:
