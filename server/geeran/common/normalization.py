@@ -9,6 +9,10 @@ import phonenumbers
 DIGIT_TABLE = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹０１２３４５６７８９٫٬", "0123456789" * 3 + ".,")
 # Direction marks, embeddings, isolates, the zero-width space and the byte order mark.
 INVISIBLE_CHARACTERS = re.compile("[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
+# The gap in "B 12", "TH-4" or "4 A". The one after a word, as in "Villa 12", stays.
+LABEL_PREFIX_GAP = re.compile(r"^([^\W\d]{1,2})[ -]+(?=\d)")
+LABEL_SUFFIX_GAP = re.compile(r"(?<=\d)[ -]+(?=[^\W\d]$)")
+LEADING_ZEROS = re.compile(r"^0+(?=\d+$)")
 DEFAULT_PHONE_REGION = "EG"
 
 
@@ -33,7 +37,10 @@ def normalize_email(text: str) -> str:
 
 
 def normalize_unit_label(text: str) -> str:
-    return normalize_line(normalize_digits(text)).upper()
+    label = normalize_line(normalize_digits(text)).upper()
+    label = LABEL_PREFIX_GAP.sub(r"\1", label)
+    label = LABEL_SUFFIX_GAP.sub("", label)
+    return LEADING_ZEROS.sub("", label)
 
 
 def normalize_phone(text: str) -> str:

@@ -56,9 +56,11 @@ def split_search_words(text: str) -> list[str]:
 
 def build_word_match(word: str) -> Q:
     """A short `word` matches only the start of a word. Elsewhere it has no trigram, so no index could find it."""
-    if len(word) < TRIGRAM_LENGTH:
-        return Q(search_key__regex=f"(^|[ -]){re.escape(word)}")
-    return Q(search_key__contains=word)
+    if len(word) >= TRIGRAM_LENGTH:
+        return Q(search_key__contains=word)
+    # "12" also finds building B12.
+    building_letter = "[a-zء-ي]?" if word.isdigit() else ""
+    return Q(search_key__regex=f"(^|[ -]){building_letter}{re.escape(word)}")
 
 
 def filter_by_search(queryset: QuerySet[ModelT], text: str, *relations: str) -> QuerySet[ModelT]:

@@ -25,7 +25,7 @@ def test_second_page_continues_within_a_building(staff_client):
     assert [unit["number"] for unit in get_results(second_page)] == ["21", "22"]
 
 
-@pytest.mark.parametrize("search", ["c7 ٣", "dina", "lotfy"])
+@pytest.mark.parametrize("search", ["c7 ٣", "c-7 3", "dina", "lotfy"])
 def test_search_matches_address_owner_or_contact(staff_client, search):
     create_owner(UnitFactory(building="C7", number="3", contact_name="Samir Lotfy"), full_name="Dina Samir")
     UnitFactory(building="C7", number="4")

@@ -39,6 +39,19 @@ def test_unit_label_ignores_case_and_digit_script():
     assert fields.UnitLabelField().run_validation(" b۱٢ ") == "B12"
 
 
+@pytest.mark.parametrize(
+    ("typed", "expected"),
+    [("b 12", "B12"), ("TH - 4", "TH4"), ("ب ١٢", "ب12"), ("4-a", "4A"), ("04", "4"), ("00", "0")],
+)
+def test_unit_label_ignores_gaps_and_leading_zeros(typed, expected):
+    assert fields.UnitLabelField().run_validation(typed) == expected
+
+
+@pytest.mark.parametrize("label", ["VILLA 12", "1-12", "11-2", "G01", "12 WEST"])
+def test_unit_label_keeps_what_can_tell_units_apart(label):
+    assert fields.UnitLabelField().run_validation(label) == label
+
+
 def test_length_counts_code_points_after_trimming():
     assert fields.TextField(max_length=2).run_validation("  😀😀\u200f ") == "😀😀"
 
