@@ -9,9 +9,10 @@ from geeran.common.errors import RefusalError
 
 @transaction.atomic
 def create_employee(*, email: str, full_name: str, role: Role, phone: str = "") -> User:
-    """Create a guard or staff account. An address that has signed in but never registered is taken over."""
+    """Create a guard or staff account. An account that never registered, or was rejected, is taken over."""
     user, _ = User.objects.select_for_update().get_or_create(email=email)
-    if user.status != UserStatus.PENDING or user.full_name:
+    has_never_registered = user.status == UserStatus.PENDING and not user.full_name
+    if not (has_never_registered or user.status == UserStatus.REJECTED):
         raise RefusalError(AccountReason.EMAIL_TAKEN, field="email")
     user.full_name = full_name
     user.phone = phone

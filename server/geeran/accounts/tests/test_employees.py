@@ -32,5 +32,11 @@ def test_address_that_signed_in_without_registering_becomes_the_guard(staff_clie
     assert staff_client.post("/users", GUARD_BODY).json()["id"] == str(user.id)
 
 
+def test_rejected_applicant_becomes_the_guard(staff_client):
+    User.objects.create(email=GUARD_BODY["email"], full_name="Gate Guard", status="rejected")
+
+    assert staff_client.post("/users", GUARD_BODY).json()["role"] == "guard"
+
+
 def test_address_of_an_owner_is_taken(staff_client, owner):
     assert get_refusal(staff_client.post("/users", GUARD_BODY | {"email": owner.email})) == (409, "email_taken")
