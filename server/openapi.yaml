@@ -2013,6 +2013,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /maintenance-requests/{id}/reassign:
+    post:
+      operationId: maintenance_requests_reassign_create
+      description: A view validates, calls a service and serializes. get_queryset()
+        returns what the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
+        required: true
+      tags:
+      - maintenance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRequest'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /maintenance-requests/{id}/reject:
     post:
       operationId: maintenance_requests_reject_create
@@ -3332,6 +3367,12 @@ components:
           - $ref: '#/components/schemas/Registration'
           nullable: true
           readOnly: true
+        managementNumber:
+          type: string
+          nullable: true
+          description: Null for an approved account, which reads it from the emergency
+            contacts.
+          readOnly: true
         compoundName:
           type: string
           readOnly: true
@@ -3346,6 +3387,7 @@ components:
       - id
       - language
       - latestRegistration
+      - managementNumber
       - phone
       - role
       - status
@@ -4631,18 +4673,20 @@ components:
           - registration_approved
           - registration_rejected
           - co_owner_added
+          - ownership_ended
           - permit_used
           - permit_revoked
           - tenant_pass_revoked
           - manual_entry
           - maintenance_updated
+          - maintenance_note_added
           - feedback_replied
           - alert_published
           - listing_approved
           - listing_rejected
           - booking_cancelled
           type: string
-          x-spec-enum-id: 5becbd75c0d93528
+          x-spec-enum-id: df7a4122eacb9a9b
         recordId:
           type: string
         title:
@@ -4674,19 +4718,21 @@ components:
             - registration_approved
             - registration_rejected
             - co_owner_added
+            - ownership_ended
             - permit_used
             - permit_revoked
             - tenant_pass_revoked
             - manual_entry
             - maintenance_updated
+            - maintenance_note_added
             - feedback_replied
             - alert_published
             - listing_approved
             - listing_rejected
             - booking_cancelled
             type: string
-            x-spec-enum-id: 5becbd75c0d93528
-          maxItems: 13
+            x-spec-enum-id: df7a4122eacb9a9b
+          maxItems: 15
       required:
       - mutedKinds
     NotificationSettingsRequest:
@@ -4699,19 +4745,21 @@ components:
             - registration_approved
             - registration_rejected
             - co_owner_added
+            - ownership_ended
             - permit_used
             - permit_revoked
             - tenant_pass_revoked
             - manual_entry
             - maintenance_updated
+            - maintenance_note_added
             - feedback_replied
             - alert_published
             - listing_approved
             - listing_rejected
             - booking_cancelled
             type: string
-            x-spec-enum-id: 5becbd75c0d93528
-          maxItems: 13
+            x-spec-enum-id: df7a4122eacb9a9b
+          maxItems: 15
       required:
       - mutedKinds
     OwnerCode:

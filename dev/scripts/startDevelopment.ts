@@ -34,7 +34,7 @@ function prepareServer(): NodeJS.ProcessEnv {
 const env = prepareServer();
 
 console.log(`
-Browser preview  http://localhost:${expoPort}
+Browser preview  http://localhost:${expoPort} (once Expo has started, below)
 API              http://localhost:${options.apiPort}
 WebSocket        ws://localhost:${options.socketPort}/ws
 

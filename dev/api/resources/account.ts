@@ -37,6 +37,7 @@ export function createAccountResource() {
     language: 'en',
     units: [SAMPLE_UNIT],
     latestRegistration: null,
+    managementNumber: null,
     compoundName: 'Palm Court',
     utcOffsetMinutes: 120,
   };

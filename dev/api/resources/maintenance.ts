@@ -49,6 +49,7 @@ export function createMaintenanceResource() {
     'POST /maintenance-requests': ({ body }) => addRecord(requests, buildMaintenanceRequest(body)),
     'GET /maintenance-requests/{id}': ({ params }) => findRecord(requests, params.id),
     'POST /maintenance-requests/{id}/assign': ({ params, body }) => changeStatus(params.id, 'assigned', body),
+    'POST /maintenance-requests/{id}/reassign': ({ params, body }) => updateRecord(requests, params.id, body),
     'POST /maintenance-requests/{id}/quote': ({ params, body }) =>
       changeStatus(params.id, 'quoted', { cost: body.cost }, body.comment),
     'POST /maintenance-requests/{id}/accept': ({ params }) => changeStatus(params.id, 'approved'),

@@ -47,12 +47,12 @@ def save_status(
     request.timeline.create(status=status, actor=actor, cost=request.cost, comment=comment)
     follower_ids = list_reader_ids(request)
     if status != MaintenanceStatus.SUBMITTED:
-        cost = "" if request.cost is None else str(request.cost)
+        cost = "" if request.cost is None else f"{request.cost:,}"
         notify_users(
             user_ids=[user_id for user_id in follower_ids if actor is None or user_id != actor.id],
             kind=NotificationKind.MAINTENANCE_UPDATED,
             record_id=request.id,
-            parameters={"category": request.category, "status": status, "cost": cost},
+            parameters={"category": request.category, "unit": request.unit.label, "status": status, "cost": cost},
         )
     publish_change("maintenance-requests", "queue-counts", user_ids=follower_ids, roles=[Role.STAFF])
 
@@ -88,6 +88,16 @@ def assign_request(*, request_id: UUID, actor: User, assignee_name: str) -> None
     request = lock_request(request_id, [MaintenanceStatus.SUBMITTED])
     request.assignee_name = assignee_name
     save_status(request, MaintenanceStatus.ASSIGNED, actor=actor)
+
+
+@transaction.atomic
+def reassign_request(*, request_id: UUID, assignee_name: str) -> None:
+    """Change the technician, and keep the status."""
+    request = lock_request(request_id, set(OPEN_STATUSES) - {MaintenanceStatus.SUBMITTED})
+    request.assignee_name = assignee_name
+    request.updated_at = timezone.now()
+    request.save(update_fields=["assignee_name", "updated_at"])
+    publish_change("maintenance-requests", user_ids=list_reader_ids(request), roles=[Role.STAFF])
 
 
 @transaction.atomic
@@ -139,7 +149,14 @@ def add_note(*, request_id: UUID, actor: User, text: str) -> None:
     note = request.staff_notes.create(author=actor, text=text)
     request.updated_at = note.created_at
     request.save(update_fields=["updated_at"])
-    publish_change("maintenance-requests", user_ids=list_reader_ids(request), roles=[Role.STAFF])
+    follower_ids = list_reader_ids(request)
+    notify_users(
+        user_ids=follower_ids,
+        kind=NotificationKind.MAINTENANCE_NOTE_ADDED,
+        record_id=request.id,
+        parameters={"unit": request.unit.label},
+    )
+    publish_change("maintenance-requests", user_ids=follower_ids, roles=[Role.STAFF])
 
 
 @transaction.atomic
@@ -157,3 +174,10 @@ def anonymize_requests(*, requests: QuerySet[MaintenanceRequest]) -> None:
     StaffNote.objects.filter(request__in=photo_keys_by_id).delete()
     StatusChange.objects.filter(request__in=photo_keys_by_id).update(comment="")
     MaintenanceRequest.objects.filter(id__in=photo_keys_by_id).update(owner=None, description="", photo_keys=[])
+
+
+def transfer_open_requests(*, request_ids: Collection[UUID]) -> None:
+    """Give each open request to a remaining owner of its unit, so that staff have someone to call."""
+    for request in MaintenanceRequest.objects.filter(id__in=request_ids, status__in=OPEN_STATUSES):
+        request.owner_id = next(iter(list_reader_ids(request)), None)
+        request.save(update_fields=["owner"])

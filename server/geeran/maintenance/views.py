@@ -23,7 +23,7 @@ class MaintenanceRequestViewSet(ApiViewSet[MaintenanceRequest]):
     roles = {
         **dict.fromkeys(["list", "retrieve", "cancel"], OWNERS | STAFF),
         **dict.fromkeys(["create", "accept", "reject"], OWNERS),
-        **dict.fromkeys(["assign", "quote", "start", "complete", "notes"], STAFF),
+        **dict.fromkeys(["assign", "reassign", "quote", "start", "complete", "notes"], STAFF),
     }
 
     def get_queryset(self) -> QuerySet[MaintenanceRequest]:
@@ -63,6 +63,13 @@ class MaintenanceRequestViewSet(ApiViewSet[MaintenanceRequest]):
     @action(detail=True, methods=["post"])
     def assign(self, request: Request, pk: str) -> Response:
         return self.run_transition(services.assign_request, **self.validate_body(serializers.AssignmentSerializer))
+
+    @extend_schema(request=serializers.AssignmentSerializer)
+    @action(detail=True, methods=["post"])
+    def reassign(self, request: Request, pk: str) -> Response:
+        body = self.validate_body(serializers.AssignmentSerializer)
+        services.reassign_request(request_id=self.get_request_id(), **body)
+        return self.build_response(self.get_object())
 
     @extend_schema(request=serializers.QuoteSerializer)
     @action(detail=True, methods=["post"])

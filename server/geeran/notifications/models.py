@@ -12,11 +12,13 @@ class NotificationKind(models.TextChoices):
     REGISTRATION_APPROVED = "registration_approved"  # registration; unit
     REGISTRATION_REJECTED = "registration_rejected"  # registration; unit
     CO_OWNER_ADDED = "co_owner_added"  # the new owner; name, unit
+    OWNERSHIP_ENDED = "ownership_ended"  # unit; unit
     PERMIT_USED = "permit_used"  # pass; name
     PERMIT_REVOKED = "permit_revoked"  # pass; name
     TENANT_PASS_REVOKED = "tenant_pass_revoked"  # tenant; name
     MANUAL_ENTRY = "manual_entry"  # gate event; name, unit
-    MAINTENANCE_UPDATED = "maintenance_updated"  # request; category, status, cost (empty before a quote)
+    MAINTENANCE_UPDATED = "maintenance_updated"  # request; category, unit, status, cost (empty before a quote)
+    MAINTENANCE_NOTE_ADDED = "maintenance_note_added"  # request; unit
     FEEDBACK_REPLIED = "feedback_replied"  # feedback; subject
     ALERT_PUBLISHED = "alert_published"  # announcement; title
     LISTING_APPROVED = "listing_approved"  # listing; unit

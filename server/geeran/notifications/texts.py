@@ -27,6 +27,10 @@ TEMPLATES: dict[str, tuple[str, str]] = {
         "A co-owner was added|{name} now shares unit {unit}. Tell management if this is wrong.",
         "تمت إضافة مالك شريك|تمت إضافة {name} إلى الوحدة {unit}. أبلغ الإدارة إن كان هذا خطأ.",
     ),
+    Kind.OWNERSHIP_ENDED: (
+        "A unit was removed|Management removed unit {unit} from your account. Tell them if this is wrong.",
+        "تمت إزالة وحدة|أزالت الإدارة الوحدة {unit} من حسابك. أبلغها إن كان هذا خطأ.",
+    ),
     Kind.PERMIT_USED: ("Your visitor is here|{name} has entered the compound.", "وصل زائرك|تم تسجيل دخول {name}."),
     Kind.PERMIT_REVOKED: (
         "Permit revoked|Management revoked the permit of {name}.",
@@ -39,6 +43,10 @@ TEMPLATES: dict[str, tuple[str, str]] = {
     Kind.MANUAL_ENTRY: (
         "Entry without a pass|The guard let {name} in for unit {unit}.",
         "دخول دون تصريح|سمح الأمن بدخول {name} إلى الوحدة {unit}.",
+    ),
+    Kind.MAINTENANCE_NOTE_ADDED: (
+        "A note from maintenance|Read the new note on the request for unit {unit}.",
+        "ملاحظة من الصيانة|اقرأ الملاحظة الجديدة على طلب الوحدة {unit}.",
     ),
     Kind.FEEDBACK_REPLIED: ("Management replied|{subject}", "ردّت الإدارة|{subject}"),
     Kind.ALERT_PUBLISHED: ("Alert from management|{title}", "تنبيه من الإدارة|{title}"),
@@ -56,11 +64,11 @@ TEMPLATES: dict[str, tuple[str, str]] = {
     ),
 }
 MAINTENANCE_TITLES = {
-    "plumbing": ("Plumbing request", "طلب السباكة"),
-    "electricity": ("Electricity request", "طلب الكهرباء"),
-    "cleaning": ("Cleaning request", "طلب النظافة"),
-    "irrigation": ("Irrigation request", "طلب الري"),
-    "other": ("Maintenance request", "طلب الصيانة"),
+    "plumbing": ("Plumbing request, {unit}", "طلب السباكة، {unit}"),
+    "electricity": ("Electricity request, {unit}", "طلب الكهرباء، {unit}"),
+    "cleaning": ("Cleaning request, {unit}", "طلب النظافة، {unit}"),
+    "irrigation": ("Irrigation request, {unit}", "طلب الري، {unit}"),
+    "other": ("Maintenance request, {unit}", "طلب الصيانة، {unit}"),
 }
 MAINTENANCE_BODIES = {
     "submitted": ("The request was submitted.", "تم إرسال الطلب."),
@@ -87,4 +95,4 @@ def render_text(notification: Notification, language: str) -> NotificationText:
     if is_arabic:
         # Isolates keep a Latin name or a unit label from reordering the sentence.
         parameters = {name: f"\u2068{value}\u2069" for name, value in parameters.items()}
-    return NotificationText(title, body.format_map(parameters))
+    return NotificationText(title.format_map(parameters), body.format_map(parameters))

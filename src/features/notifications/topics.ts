@@ -20,6 +20,7 @@ const KINDS: Record<NotificationKind, { topic: Topic; path?: string }> = {
   tenant_pass_revoked: { topic: 'gate', path: '/tenants/{id}' },
   manual_entry: { topic: 'gate' },
   maintenance_updated: { topic: 'maintenance', path: '/maintenance/{id}' },
+  maintenance_note_added: { topic: 'maintenance', path: '/maintenance/{id}' },
   feedback_replied: { topic: 'feedback', path: '/feedback/{id}' },
   alert_published: { topic: 'alerts', path: '/announcements/{id}' },
   booking_cancelled: { topic: 'bookings', path: '/bookings' },
@@ -27,6 +28,7 @@ const KINDS: Record<NotificationKind, { topic: Topic; path?: string }> = {
   listing_rejected: { topic: 'listings', path: '/rentals/{id}' },
   registration_approved: { topic: 'units', path: '/units' },
   registration_rejected: { topic: 'units', path: '/units' },
+  ownership_ended: { topic: 'units', path: '/units' },
   co_owner_added: { topic: 'units' },
 };
 

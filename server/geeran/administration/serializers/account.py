@@ -9,6 +9,7 @@ from geeran.accounts.serializers import UserSerializer
 from geeran.common import fields
 from geeran.common.compound_time import get_compound_now
 from geeran.common.serializers import Serializer
+from geeran.emergency.models import EmergencyContact
 from geeran.units.selectors import list_owned_units
 from geeran.units.serializers import RegistrationSerializer, UnitSerializer
 
@@ -19,6 +20,7 @@ class AccountSerializer(UserSerializer):
     language = serializers.ChoiceField(Language.choices)
     units = serializers.SerializerMethodField()
     latestRegistration = serializers.SerializerMethodField("get_latest_registration")
+    managementNumber = serializers.SerializerMethodField("get_management_number")
     compoundName = serializers.SerializerMethodField("get_compound_name")
     utcOffsetMinutes = serializers.SerializerMethodField("get_utc_offset_minutes")
 
@@ -30,6 +32,11 @@ class AccountSerializer(UserSerializer):
     def get_latest_registration(self, user: User) -> object:
         registration = user.registrations.order_by("created_at").last()
         return RegistrationSerializer(registration).data if registration else None
+
+    def get_management_number(self, user: User) -> str | None:
+        """Null for an approved account, which reads it from the emergency contacts."""
+        contacts = EmergencyContact.objects.filter(is_management=True)
+        return None if user.is_approved else contacts.values_list("number", flat=True).first()
 
     def get_compound_name(self, user: User) -> str:
         return settings.COMPOUND_NAME

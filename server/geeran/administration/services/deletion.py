@@ -12,7 +12,7 @@ from geeran.common.models import IdempotencyKey
 from geeran.feedback.models import Reply
 from geeran.gate.models import GateEvent, PassKind, ScanMethod
 from geeran.maintenance.models import StaffNote, StatusChange
-from geeran.maintenance.services import anonymize_requests, cancel_unapproved_requests
+from geeran.maintenance.services import anonymize_requests, transfer_open_requests
 from geeran.media.services import delete_photos
 from geeran.notifications.models import Notification, NotificationKind, NotificationSettings
 from geeran.notifications.services import publish_change
@@ -42,9 +42,9 @@ def anonymize_gate_events(user: User) -> None:
 
 
 def anonymize_maintenance(user: User) -> None:
-    # Without its text, a request that nobody has agreed to cannot go on.
-    cancel_unapproved_requests(requests=user.maintenance_requests.all())
+    request_ids = list(user.maintenance_requests.values_list("id", flat=True))
     anonymize_requests(requests=user.maintenance_requests.all())
+    transfer_open_requests(request_ids=request_ids)
     status_changes = StatusChange.objects.filter(actor=user)
     # What staff wrote belongs to the compound's records; what an owner wrote is personal.
     if user.role == Role.OWNER:

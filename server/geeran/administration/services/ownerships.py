@@ -13,7 +13,8 @@ from geeran.facilities.models import Booking, BookingStatus
 from geeran.gate.models import GatePass, PassKind, PassStatus, Tenant
 from geeran.maintenance.models import UNAPPROVED_STATUSES, MaintenanceRequest
 from geeran.maintenance.services import cancel_unapproved_requests
-from geeran.notifications.services import publish_change
+from geeran.notifications.models import NotificationKind
+from geeran.notifications.services import notify_users, publish_change
 from geeran.rentals.models import RentalListing
 from geeran.rentals.services import delete_listing
 from geeran.units.models import Ownership, Unit
@@ -97,4 +98,10 @@ def end_ownership(*, ownership: Ownership) -> None:
         effects.tenants.delete()
         effects.bookings.update(status=BookingStatus.CANCELLED)
         cancel_unapproved_requests(requests=MaintenanceRequest.objects.filter(unit_id=unit.id))
+    notify_users(
+        user_ids=[ownership.user_id],
+        kind=NotificationKind.OWNERSHIP_ENDED,
+        record_id=unit.id,
+        parameters={"unit": unit.label},
+    )
     publish_change(*CHANGED_RESOURCES, user_ids=owner_ids, roles=[Role.STAFF])

@@ -1,3 +1,5 @@
+from geeran.accounts.tests.factories import UserFactory
+from geeran.emergency.models import EmergencyContact
 from geeran.units.tests.factories import RegistrationFactory
 from tests.support import create_client
 
@@ -10,6 +12,12 @@ def test_account_has_the_current_utc_offset(owner, time_machine):
     time_machine.move_to("2027-07-01T12:00Z")
 
     assert create_client(owner).get("/me").json()["utcOffsetMinutes"] == 180
+
+
+def test_disabled_account_has_the_management_number(db):
+    EmergencyContact.objects.create(label="Office", number="19123", is_management=True)
+
+    assert create_client(UserFactory(status="disabled")).get("/me").json()["managementNumber"] == "19123"
 
 
 def test_update_changes_only_the_given_fields(owner, owner_client):

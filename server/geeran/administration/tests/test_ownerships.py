@@ -124,3 +124,9 @@ def test_permit_created_during_a_sale_does_not_survive_it(staff_client, owner, u
     run_concurrently([partial(staff_client.delete, ownership_path), *creates])
 
     assert not GatePass.objects.filter(status="active").exists()
+
+
+def test_former_owner_is_notified(owner_client, staff_client, ownership_path):
+    staff_client.delete(ownership_path)
+
+    assert [entry["kind"] for entry in get_results(owner_client.get("/notifications"))] == ["ownership_ended"]

@@ -5,6 +5,7 @@ ROUTE_ACCESS = {
     "POST /maintenance-requests": OWNER,
     "GET /maintenance-requests/{id}": OWNER | STAFF,
     "POST /maintenance-requests/{id}/assign": STAFF,
+    "POST /maintenance-requests/{id}/reassign": STAFF,
     "POST /maintenance-requests/{id}/quote": STAFF,
     "POST /maintenance-requests/{id}/accept": OWNER,
     "POST /maintenance-requests/{id}/reject": OWNER,

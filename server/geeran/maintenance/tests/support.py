@@ -3,6 +3,7 @@ from geeran.maintenance.models import MaintenanceRequest
 
 ACTION_BODIES = {
     "assign": {"assigneeName": "Hany"},
+    "reassign": {"assigneeName": "Sayed"},
     "quote": {"cost": "350.00"},
     "accept": {"cost": "350.00"},
     "cancel": {"reason": "Fixed by the neighbour."},

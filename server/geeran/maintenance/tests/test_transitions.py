@@ -13,6 +13,7 @@ from tests.support import get_refusal, run_concurrently
 # The resulting status of each action, by the status it starts from. Any other pair is refused.
 TRANSITIONS = {
     ("staff", "assign"): {"submitted": "assigned"},
+    ("staff", "reassign"): {status: status for status in ["assigned", "quoted", "approved", "in_progress"]},
     ("staff", "quote"): {"assigned": "quoted", "quoted": "quoted"},
     ("owner", "accept"): {"quoted": "approved"},
     ("owner", "reject"): {"quoted": "rejected"},
@@ -40,6 +41,12 @@ def test_each_pair_of_status_and_action(owner_client, staff_client, unit, role, 
 @pytest.mark.parametrize("action", ["accept", "reject", "cancel"])
 def test_other_owner_cannot_act(owner_client, other_owner_client, unit, action):
     assert post_action(other_owner_client, create_request(owner_client, unit, "quoted"), action).status_code == 404
+
+
+def test_reassigning_changes_the_technician(owner_client, staff_client, unit):
+    request_id = create_request(owner_client, unit, "in_progress")
+
+    assert post_action(staff_client, request_id, "reassign", assigneeName="Omar").json()["assigneeName"] == "Omar"
 
 
 def test_timeline_records_each_step_with_its_actor(owner, staff, owner_client, staff_client, unit):
@@ -122,11 +129,17 @@ def test_replayed_note_is_stored_once(owner_client, staff_client, unit):
 
 
 def test_quote_notifies_the_owner_of_the_cost(owner, owner_client, staff_client, unit):
-    post_action(staff_client, create_request(owner_client, unit, "assigned"), "quote")
+    post_action(staff_client, create_request(owner_client, unit, "assigned"), "quote", cost="1250")
 
     assert list(Notification.objects.values_list("user", "parameters")) == [
-        (owner.id, {"category": "plumbing", "status": "quoted", "cost": "350.00"})
+        (owner.id, {"category": "plumbing", "unit": unit.label, "status": "quoted", "cost": "1,250.00"})
     ]
+
+
+def test_note_notifies_the_owner(owner, owner_client, staff_client, unit):
+    post_action(staff_client, create_request(owner_client, unit), "notes")
+
+    assert Notification.objects.values_list("user", "kind").get() == (owner.id, "maintenance_note_added")
 
 
 def test_action_of_an_owner_notifies_the_co_owner_alone(owner_client, unit):
