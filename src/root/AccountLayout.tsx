@@ -1,10 +1,10 @@
 import { Redirect, Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 
 import type { Account } from '@/api/services/account';
 import { QueryFallback } from '@/components/QueryState/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
+import { OverlayHost } from '@/components/Sheet/OverlayHost';
 import { EmergencyContactsPrefetch } from '@/features/emergency';
 import { expectsPushes, PushReceiver } from '@/features/notifications';
 import { useAccountQuery, useUpdateAccountMutation } from '@/hooks/queries/account';
@@ -56,7 +56,7 @@ export function AccountLayout() {
     <AccountContext value={account}>
       {account.status === 'approved' && <EmergencyContactsPrefetch />}
       {expectsPushes(account) && <PushReceiver />}
-      <Portal.Host>
+      <OverlayHost>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="index" />
           {Object.keys(HOME_PATHS).map((mode) => (
@@ -65,7 +65,7 @@ export function AccountLayout() {
             </Stack.Protected>
           ))}
         </Stack>
-      </Portal.Host>
+      </OverlayHost>
     </AccountContext>
   );
 }

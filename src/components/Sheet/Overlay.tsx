@@ -6,6 +6,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { brand } from '@/theme';
 
+import { useOverlayStackEntry } from './OverlayHost';
+
 const FADE_IN = FadeIn.duration(120);
 
 interface OverlayProps {
@@ -17,6 +19,7 @@ interface OverlayProps {
 /** A modal layer above the screens and below toasts. Android's back button and the backdrop close it. */
 export function Overlay({ label, placement, onClose, children }: PropsWithChildren<OverlayProps>) {
   const closeOverlay = useEffectEvent(onClose);
+  const { isCovered } = useOverlayStackEntry();
 
   // BackHandler calls the latest subscriber first, so subscribing once keeps the topmost overlay first.
   useEffect(() => {
@@ -30,7 +33,14 @@ export function Overlay({ label, placement, onClose, children }: PropsWithChildr
   return (
     <Portal>
       <Animated.View entering={FADE_IN} style={styles.backdrop}>
-        <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} style={styles.dialog}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-hidden={isCovered}
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <KeyboardAvoidingView behavior="padding" style={[styles.content, { justifyContent: placement }]}>
             {children}

@@ -145,6 +145,15 @@ describe('staff', () => {
     expect(app.api.listRequests('POST /facilities/{id}/closures')[0].body.confirmedCancellationCount).toBe(1);
   });
 
+  test('reach only the dialog with a screen reader, not the sheet under it', async () => {
+    await openBookedFacility();
+    await pressButton('Close for dates');
+
+    await pressButton('Close these days');
+
+    expect(await screen.findByRole('heading')).toHaveTextContent('Cancel 1 booking?');
+  });
+
   test('save nothing when they decline to cancel bookings', async () => {
     const app = await openBookedFacility('/edit');
     await chooseOption('1 h');

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, isHiddenFromAccessibility } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createTestApp, pressButton, screen } from '../../../dev/testing/renderApp';
@@ -51,4 +51,21 @@ test('a refused deletion keeps the session', async () => {
 
   expect(await screen.findByText(/only staff account/)).toBeOnTheScreen();
   expect(phone.token).toBe('token');
+});
+
+test('an open dialog hides the screen from screen readers', async () => {
+  await createTestApp().open('/profile');
+
+  await pressButton('Sign out');
+
+  expect(isHiddenFromAccessibility(screen.getByText('Profile', { includeHiddenElements: true }))).toBe(true);
+});
+
+test('closing a dialog returns the screen to screen readers', async () => {
+  await createTestApp().open('/profile');
+  await pressButton('Sign out');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
 });
