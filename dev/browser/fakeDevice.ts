@@ -42,7 +42,10 @@ export const fakeLocale: Locale = {
 };
 
 export const fakeTokenStorage: TokenStorage = {
-  readToken: async () => localStorage.getItem('fakeToken'),
+  async readToken() {
+    if (localStorage.getItem('fakeKeychain') === 'locked') throw new Error('The keychain is locked.');
+    return localStorage.getItem('fakeToken');
+  },
   saveToken: async (token) => localStorage.setItem('fakeToken', token),
   deleteToken: async () => localStorage.removeItem('fakeToken'),
 };

@@ -10,7 +10,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 // As in the app, the icon font has loaded before the first screen.
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true, loadAsync: jest.fn() }));
 // Jest has no layout, so the list gets a phone-sized viewport and rows of a fixed height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 800 };

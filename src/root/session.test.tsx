@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
+import { Text } from 'react-native';
 
+import { buildFacility } from '../../dev/api/resources/facilities';
 import { buildPermit } from '../../dev/api/resources/gate';
 import { advanceTime, chooseOption, createTestApp, pressButton, screen } from '../../dev/testing/renderApp';
+
+import { AppLoader } from './AppLoader';
 
 async function readStorage() {
   await advanceTime(1_000);
@@ -111,4 +117,85 @@ test("the phone's language is saved to the account", async () => {
   await app.open();
 
   expect(app.api.account.me.language).toBe('ar');
+});
+
+describe('starting', () => {
+  async function renderLoader({ services }: ReturnType<typeof createTestApp>) {
+    render(
+      <AppLoader services={services}>
+        <Text>First screen</Text>
+      </AppLoader>,
+    );
+    await advanceTime(50);
+  }
+
+  function createAppWithoutKeychain() {
+    const app = createTestApp(null);
+    jest.spyOn(app.services.tokenStorage, 'readToken').mockRejectedValue(new Error('The keychain is locked.'));
+    return app;
+  }
+
+  test('shows the first screen when everything is readable', async () => {
+    await renderLoader(createTestApp(null));
+
+    expect(screen.getByText('First screen')).toBeOnTheScreen();
+  });
+
+  test('reports unreadable fonts', async () => {
+    jest.mocked(loadAsync).mockRejectedValueOnce(new Error('The font file is missing.'));
+
+    await renderLoader(createTestApp(null));
+
+    expect(screen.getByRole('heading', { name: 'Geeran could not start' })).toBeOnTheScreen();
+  });
+
+  test('reports an unreadable keychain in Arabic when the layout is right to left', async () => {
+    const app = createAppWithoutKeychain();
+    app.phone.language = 'ar';
+
+    await renderLoader(app);
+
+    expect(screen.getByRole('heading', { name: 'تعذّر تشغيل جيران' })).toBeOnTheScreen();
+  });
+
+  test('restarts the app on Retry after a failure', async () => {
+    const app = createAppWithoutKeychain();
+    await renderLoader(app);
+
+    await pressButton('Retry');
+
+    expect(app.services.locale.restartApp).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a screen that throws', () => {
+  // React logs each error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  async function openMalformedFacility() {
+    const app = createTestApp();
+    const facility = buildFacility({ closures: undefined });
+    app.api.facilities.facilities.push(facility);
+    await app.open();
+    await pressButton('Facilities');
+    return facility;
+  }
+
+  test('is replaced by an explanation', async () => {
+    await openMalformedFacility();
+
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  test('is drawn from a new response after Retry', async () => {
+    const facility = await openMalformedFacility();
+    await screen.findByText('Something went wrong');
+    facility.closures = [];
+
+    await pressButton('Retry');
+    await pressButton('Facilities');
+
+    expect(await screen.findByText(facility.name)).toBeOnTheScreen();
+  });
 });

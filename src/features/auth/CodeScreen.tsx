@@ -3,6 +3,7 @@ import { useState } from 'react';
 import * as z from 'zod/mini';
 
 import { AppText } from '@/components/AppText/AppText';
+import { BannerScreen } from '@/components/BannerHeader/BannerScreen';
 import { Button } from '@/components/Button/Button';
 import { SubmitButton } from '@/components/Form/SubmitButton';
 import { Column } from '@/components/Layout/Layout';
@@ -16,7 +17,6 @@ import { isolateLtr } from '@/utils/text';
 import { showSuccessToast } from '@/utils/toasts';
 
 import { CODE_LENGTH, SignInCodeInput } from './SignInCodeInput';
-import { SignInFrame } from './SignInFrame';
 
 const RESEND_DELAY_MS = 60_000;
 const codeFormSchema = z.object({ code: createDigitsSchema(CODE_LENGTH) });
@@ -65,7 +65,7 @@ export function CodeScreen() {
   });
 
   return (
-    <SignInFrame title={t('account.signIn.codeTitle')}>
+    <BannerScreen title={t('account.signIn.codeTitle')}>
       <Column gap="xxs">
         <AppText tone="neutral" isCentered>
           {t('account.signIn.codeSubtitle')}
@@ -78,6 +78,6 @@ export function CodeScreen() {
       <SubmitButton form={form} label={t('account.signIn.continue')} />
       <ResendButton email={email} onResent={() => form.reset({ code: '' })} />
       <Button variant="text" isCompact label={t('account.signIn.changeAddress')} onPress={goBack} />
-    </SignInFrame>
+    </BannerScreen>
   );
 }

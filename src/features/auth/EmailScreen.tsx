@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import * as z from 'zod/mini';
 
 import { AppText } from '@/components/AppText/AppText';
+import { BannerScreen } from '@/components/BannerHeader/BannerScreen';
 import { Button } from '@/components/Button/Button';
 import { SubmitButton } from '@/components/Form/SubmitButton';
 import { TextField } from '@/components/Form/TextField';
@@ -11,8 +12,6 @@ import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { isRtl, t } from '@/i18n';
 import { emailSchema } from '@/utils/fieldSchemas';
 import { trimText } from '@/utils/text';
-
-import { SignInFrame } from './SignInFrame';
 
 const emailFormSchema = z.object({ email: emailSchema });
 
@@ -33,7 +32,7 @@ export function EmailScreen() {
   });
 
   return (
-    <SignInFrame title={t('account.signIn.title')}>
+    <BannerScreen title={t('account.signIn.title')}>
       <AppText tone="neutral" isCentered>
         {t('account.signIn.subtitle')}
       </AppText>
@@ -53,6 +52,6 @@ export function EmailScreen() {
         label={t('account.signIn.otherLanguage')}
         onPress={() => changeLanguage(isRtl() ? 'en' : 'ar')}
       />
-    </SignInFrame>
+    </BannerScreen>
   );
 }

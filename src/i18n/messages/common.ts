@@ -36,6 +36,11 @@ export const common = defineMessages(
     noMatchMessage: 'Try another search or filter.',
     crashTitle: 'Something went wrong',
     crashMessage: 'This screen could not be shown. Your records are safe.',
+    startFailure: {
+      title: 'Geeran could not start',
+      message: 'This phone did not let the app read its files. Your records are safe.',
+      hint: 'If it happens again, free some space and restart your phone.',
+    },
     notFoundTitle: 'This page does not exist',
     notFoundMessage: 'The link may be old or meant for another account.',
     goHome: 'Go to Home',
@@ -143,6 +148,11 @@ export const common = defineMessages(
     noMatchMessage: 'جرّب بحثًا أو تصفية أخرى.',
     crashTitle: 'حدث خطأ',
     crashMessage: 'تعذّر عرض هذه الشاشة. بياناتك محفوظة.',
+    startFailure: {
+      title: 'تعذّر تشغيل جيران',
+      message: 'لم يتمكن التطبيق من قراءة ملفاته على هذا الهاتف. بياناتك محفوظة.',
+      hint: 'إذا تكرر ذلك، وفّر مساحة على هاتفك ثم أعد تشغيله.',
+    },
     notFoundTitle: 'هذه الصفحة غير موجودة',
     notFoundMessage: 'ربما يكون الرابط قديمًا أو يخص حسابًا آخر.',
     goHome: 'الصفحة الرئيسية',

@@ -3,17 +3,20 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/AppText/AppText';
-import { BannerHeader } from '@/components/BannerHeader/BannerHeader';
-import { StatusBarBackdrop } from '@/components/BannerHeader/StatusBarBackdrop';
-import { Column } from '@/components/Layout/Layout';
 import { t } from '@/i18n';
 import { brand, sizes, spacing, useAppTheme } from '@/theme';
+
+import { AppText } from '../AppText/AppText';
+import { Column } from '../Layout/Layout';
+
+import { BannerHeader } from './BannerHeader';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 
 const BANNER_HEIGHT_SHARE = 0.35;
 const MIN_BANNER_HEIGHT = 240;
 
-export function SignInFrame({ title, children }: PropsWithChildren<{ title: string }>) {
+/** The app's name on the skyline, above a centred title and `children`. */
+export function BannerScreen({ title, children }: PropsWithChildren<{ title: string }>) {
   const { palette } = useAppTheme();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
