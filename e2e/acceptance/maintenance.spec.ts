@@ -48,7 +48,7 @@ test('check 3: an accepted quote of 350.00 shows through to completed', async ({
   await getButton(staffPage, 'Send quote').click();
 
   const page = await openApp(owner.token);
-  await getButton(page, /Quote ready: EGP 350.00/).click();
+  await getButton(page, /Quote ready: EGP\s350.00/).click();
   await getButton(page, 'Accept').click();
   await expect(page.getByRole('listitem').filter({ hasText: /Approved.*by Sample Owner/ })).toBeVisible();
   await expect(getText(page, 'EGP 350.00')).toBeVisible();

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import type { PlaceCategory } from '@/services/map/placeCategories';
 import type { Coordinate } from '@/services/map/projection';
-import type { Place } from '@/services/map/types';
+import type { MapData, Place } from '@/services/map/types';
 
 export type Tags = Record<string, string | undefined>;
 
@@ -35,6 +35,8 @@ const CATEGORY_TAGS: Record<PlaceCategory, string[]> = {
   building: ['building'],
 };
 
+const OPEN_STREET_MAP_ATTRIBUTION = { en: '© OpenStreetMap contributors', ar: '© مساهمو OpenStreetMap' };
+
 const position = z.pipe(
   z.tuple([z.number().check(z.gte(-180), z.lte(180)), z.number().check(z.gte(-85), z.lte(85))], z.number()),
   z.transform(([longitude, latitude]): Coordinate => ({ latitude, longitude })),
@@ -49,7 +51,8 @@ const geometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(paths).check(z.minLength(1)) }),
 ]);
 const collectionSchema = z.object({
-  attribution: z._default(z.string(), '© OpenStreetMap contributors'),
+  attribution: z.optional(z.string()),
+  'attribution:ar': z.optional(z.string()),
   features: z.array(
     z.object({ properties: z.nullable(z.record(z.string(), z.coerce.string())), geometry: geometrySchema }),
   ),
@@ -70,14 +73,18 @@ function readGeometry(geometry: z.infer<typeof geometrySchema>): Omit<MapFeature
   }
 }
 
-export function parseFeatures(geoJson: string): { attribution: string; features: MapFeature[] } {
+export function parseFeatures(geoJson: string): { attribution: MapData['attribution']; features: MapFeature[] } {
   const { data, error } = collectionSchema.safeParse(JSON.parse(geoJson));
   if (error) throw new Error(`The file is not a supported GeoJSON FeatureCollection:\n${z.prettifyError(error)}`);
   const features = data.features.map(({ properties, geometry }) => ({
     tags: properties ?? {},
     ...readGeometry(geometry),
   }));
-  return { attribution: data.attribution, features };
+  const attribution =
+    data.attribution === undefined
+      ? OPEN_STREET_MAP_ATTRIBUTION
+      : { en: data.attribution, ar: data['attribution:ar'] ?? data.attribution };
+  return { attribution, features };
 }
 
 /** A selector is `key`, which matches any value, or `key=value`. */

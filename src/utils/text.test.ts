@@ -19,7 +19,13 @@ test('a phone keeps its group order in Arabic', async () => {
 });
 
 test('money is grouped and keeps two places', () => {
-  expect(formatMoney('1250000.50')).toBe('EGP 1,250,000.50');
+  expect(formatMoney('1250000.50')).toBe('EGP\u00a01,250,000.50');
+});
+
+test('an amount cannot wrap away from its currency in Arabic', async () => {
+  await initializeLanguage('ar');
+
+  expect(formatMoney('350.00')).toBe('350.00\u00a0ج.م');
 });
 
 test.each([

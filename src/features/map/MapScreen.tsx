@@ -96,7 +96,7 @@ export function MapScreen() {
       <Row style={styles.controlRow}>
         <View style={[styles.attribution, surface]}>
           <AppText variant="caption" tone="neutral">
-            {attribution}
+            {attribution[getLanguage()]}
           </AppText>
         </View>
         <Column gap="xs" style={[styles.controls, surface]}>

@@ -58,3 +58,12 @@ test('Nearby places lists the places without a search', async () => {
 
   expect(listMarkerLabels()).toEqual(['Main gate', 'Aqua park']);
 });
+
+test("the attribution is in the app's language", async () => {
+  const app = createTestApp();
+  app.phone.language = 'ar';
+
+  await app.open('/map');
+
+  expect(await screen.findByText(mapData.attribution.ar)).toBeOnTheScreen();
+});

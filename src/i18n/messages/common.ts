@@ -72,7 +72,7 @@ export const common = defineMessages(
       hours: '{{count}} h',
     },
     listSeparator: ', ',
-    money: 'EGP {{amount}}',
+    money: 'EGP\u00a0{{amount}}',
     validation: {
       required: 'Fill this in.',
       invalid: 'Check this value.',
@@ -196,7 +196,7 @@ export const common = defineMessages(
       hours: '{{count}} س',
     },
     listSeparator: '، ',
-    money: '{{amount}} ج.م',
+    money: '{{amount}}\u00a0ج.م',
     validation: {
       required: 'أكمل هذه الخانة.',
       invalid: 'راجع هذه القيمة.',

@@ -27,7 +27,7 @@ export interface TileArea {
 export interface MapData {
   /** A hash of the tiles. */
   version: string;
-  attribution: string;
+  attribution: Record<Language, string>;
   area: TileArea;
   compound: Coordinate & Pick<Place, 'names'>;
   gate: Place;
