@@ -7,8 +7,9 @@ import { ConfirmationDialog } from '../ConfirmationDialog/ConfirmationDialog';
 
 type DialogProps = ComponentProps<typeof ConfirmationDialog>;
 
-interface ConfirmedActionProps extends Pick<DialogProps, 'icon' | 'tone' | 'title' | 'message' | 'confirmLabel'> {
-  successMessage: string;
+interface ConfirmedActionProps extends Omit<DialogProps, 'isBusy' | 'onConfirm' | 'onCancel'> {
+  /** Leave it out when the next screen shows the result. */
+  successMessage?: string;
   /** Send with a mutation's mutateAsync, which shows the toast of a failure. */
   onConfirm(): Promise<unknown>;
   onClose(): void;
@@ -21,15 +22,15 @@ export function ConfirmedAction({ successMessage, onConfirm, onClose, ...dialogP
   function runAction() {
     setIsBusy(true);
     onConfirm().then(() => {
-      showSuccessToast(successMessage);
+      if (successMessage) showSuccessToast(successMessage);
       onClose();
     }, onClose);
   }
 
   return (
     <ConfirmationDialog
-      {...dialogProps}
       cancelLabel={t('common.back')}
+      {...dialogProps}
       isBusy={isBusy}
       onConfirm={runAction}
       onCancel={onClose}

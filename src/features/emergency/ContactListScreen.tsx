@@ -5,7 +5,7 @@ import type { EmergencyContact } from '@/api/services/emergencyContacts';
 import { AppText } from '@/components/AppText/AppText';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
 import { Note } from '@/components/Note/Note';
@@ -107,14 +107,14 @@ export function ContactListScreen() {
       )}
       <Note text={t('emergency.editor.nationalNote')} />
       {contactToDelete && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="trash"
           title={t('emergency.editor.deleteTitle', { label: isolateName(contactToDelete.label) })}
           message={t('emergency.editor.deleteMessage')}
           confirmLabel={t('emergency.editor.delete')}
-          isBusy={deletion.isPending}
-          onConfirm={() => deletion.mutate(contactToDelete.id, { onSettled: () => setContactToDelete(undefined) })}
-          onCancel={() => setContactToDelete(undefined)}
+          successMessage={t('emergency.editor.deleted')}
+          onConfirm={() => deletion.mutateAsync(contactToDelete.id)}
+          onClose={() => setContactToDelete(undefined)}
         />
       )}
     </Screen>

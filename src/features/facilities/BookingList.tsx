@@ -4,7 +4,7 @@ import type { Booking, BookingFilter } from '@/api/services/bookings';
 import { AppText } from '@/components/AppText/AppText';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { IconTile } from '@/components/IconTile/IconTile';
 import { InitialsAvatar } from '@/components/InitialsAvatar/InitialsAvatar';
 import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
@@ -16,7 +16,6 @@ import { useCompoundNow, useIsNowBetween } from '@/hooks/useClock';
 import { t } from '@/i18n';
 import { formatDayAndTime, formatWindow } from '@/utils/compoundTime';
 import { isolateLtr, isolateName, joinDetails } from '@/utils/text';
-import { showSuccessToast } from '@/utils/toasts';
 
 import { KIND_APPEARANCES } from './facilityDisplay';
 
@@ -72,13 +71,6 @@ export function BookingList({ filter, ...listProps }: BookingListProps) {
   const cancellation = useCancelBookingMutation();
   const [bookingToCancel, setBookingToCancel] = useState<Booking>();
 
-  function cancelBooking({ id }: Booking) {
-    cancellation.mutate(id, {
-      onSuccess: () => showSuccessToast(t('facilities.bookings.cancelledToast')),
-      onSettled: () => setBookingToCancel(undefined),
-    });
-  }
-
   return (
     <>
       <QueryList
@@ -89,7 +81,7 @@ export function BookingList({ filter, ...listProps }: BookingListProps) {
         )}
       />
       {bookingToCancel && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="calendar-clear"
           title={t('facilities.bookings.cancelTitle')}
           message={t(isStaff ? 'facilities.bookings.staffCancelMessage' : 'facilities.bookings.cancelMessage', {
@@ -98,9 +90,9 @@ export function BookingList({ filter, ...listProps }: BookingListProps) {
           })}
           confirmLabel={t('facilities.bookings.cancel')}
           cancelLabel={t('facilities.bookings.keep')}
-          isBusy={cancellation.isPending}
-          onConfirm={() => cancelBooking(bookingToCancel)}
-          onCancel={() => setBookingToCancel(undefined)}
+          successMessage={t('facilities.bookings.cancelledToast')}
+          onConfirm={() => cancellation.mutateAsync(bookingToCancel.id)}
+          onClose={() => setBookingToCancel(undefined)}
         />
       )}
     </>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Announcement } from '@/api/services/announcements';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
 import {
@@ -34,15 +34,10 @@ function AnnouncementEditor({ announcement }: { announcement: Announcement }) {
     },
   });
 
-  function withdrawAnnouncement() {
-    withdrawal.mutate(announcement.id, {
-      onSuccess() {
-        form.reset(undefined, { keepDirtyValues: false });
-        showSuccessToast(t('news.editor.withdrawn'));
-        goBack();
-      },
-      onSettled: () => setIsConfirming(false),
-    });
+  async function withdrawAnnouncement() {
+    await withdrawal.mutateAsync(announcement.id);
+    form.reset(undefined, { keepDirtyValues: false });
+    goBack();
   }
 
   return (
@@ -50,14 +45,14 @@ function AnnouncementEditor({ announcement }: { announcement: Announcement }) {
       <AnnouncementFields control={form.control} />
       <Button variant="dangerText" isCompact label={t('news.editor.withdraw')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="trash"
           title={t('news.editor.withdrawTitle')}
           message={t('news.editor.withdrawMessage')}
           confirmLabel={t('news.editor.withdraw')}
-          isBusy={withdrawal.isPending}
+          successMessage={t('news.editor.withdrawn')}
           onConfirm={withdrawAnnouncement}
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </FormScreen>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Account } from '@/api/services/account';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { ExplanationRow } from '@/components/ExplanationRow/ExplanationRow';
 import { IntroCard } from '@/components/IntroCard/IntroCard';
 import { RowGroup } from '@/components/ListRow/ListRow';
@@ -70,14 +70,13 @@ export function DeleteAccountScreen() {
       <ConsequenceGroup kind="erased" />
       <ConsequenceGroup kind="kept" />
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="trash"
           title={t('account.deletion.confirmTitle')}
           message={t('account.deletion.confirmMessage', { email: isolateLtr(email) })}
           confirmLabel={t('account.deletion.confirm')}
-          isBusy={deleteAccount.isPending}
-          onConfirm={() => deleteAccount.mutate(undefined, { onError: () => setIsConfirming(false) })}
-          onCancel={() => setIsConfirming(false)}
+          onConfirm={deleteAccount.mutateAsync}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

@@ -1,23 +1,15 @@
 import { useState } from 'react';
 
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { useSignOutOthersMutation } from '@/hooks/queries/account';
 import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { showSuccessToast } from '@/utils/toasts';
 
 export function SignOutOthersRow() {
   const isOwner = useAccount().role === 'owner';
   const signOutOthers = useSignOutOthersMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmSignOut() {
-    signOutOthers.mutate(undefined, {
-      onSuccess: () => showSuccessToast(t('account.profile.signedOutOthers')),
-      onSettled: () => setIsConfirming(false),
-    });
-  }
 
   return (
     <>
@@ -29,14 +21,14 @@ export function SignOutOthersRow() {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="phone-portrait"
           title={t('account.profile.signOutOthersTitle')}
           message={t(isOwner ? 'account.profile.signOutOthersOwnerMessage' : 'account.profile.signOutOthersMessage')}
           confirmLabel={t('account.profile.signOutOthers')}
-          isBusy={signOutOthers.isPending}
-          onConfirm={confirmSignOut}
-          onCancel={() => setIsConfirming(false)}
+          successMessage={t('account.profile.signedOutOthers')}
+          onConfirm={signOutOthers.mutateAsync}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

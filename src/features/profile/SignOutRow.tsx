@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { useSignOutMutation } from '@/hooks/queries/account';
 import { t } from '@/i18n';
@@ -18,14 +18,13 @@ export function SignOutRow() {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="log-out"
           title={t('account.profile.signOutTitle')}
           message={t('account.profile.signOutMessage')}
           confirmLabel={t('account.profile.signOut')}
-          isBusy={signOut.isPending}
-          onConfirm={() => signOut.mutate()}
-          onCancel={() => setIsConfirming(false)}
+          onConfirm={signOut.mutateAsync}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -65,7 +65,7 @@ test('closing a dialog returns the screen to screen readers', async () => {
   await createTestApp().open('/profile');
   await pressButton('Sign out');
 
-  await pressButton('Cancel');
+  await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
 });

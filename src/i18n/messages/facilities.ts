@@ -77,6 +77,7 @@ export const facilities = defineMessages(
       activate: 'Activate',
       activateHint: 'Owners can see and book it again',
       deactivate: 'Deactivate',
+      deactivated: 'Facility deactivated',
       deactivateTitle: 'Deactivate this facility?',
       deactivateMessage:
         'Owners will no longer see it. Upcoming bookings to cancel, with a notice to each owner: {{total}}.',
@@ -191,6 +192,7 @@ export const facilities = defineMessages(
       activate: 'تشغيل',
       activateHint: 'يظهر للملاك ويمكن حجزه من جديد',
       deactivate: 'إيقاف',
+      deactivated: 'تم إيقاف المرفق',
       deactivateTitle: 'إيقاف هذا المرفق؟',
       deactivateMessage: 'لن يظهر للملاك. الحجوزات القادمة التي ستُلغى مع إشعار أصحابها: {{total}}.',
       affectedTitle_zero: 'لا حجوزات للإلغاء',

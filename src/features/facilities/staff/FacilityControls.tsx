@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Facility } from '@/api/services/facilities';
 import { Button } from '@/components/Button/Button';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
 import {
   useAffectedBookingsMutation,
@@ -41,19 +41,14 @@ function ActivationRow({ facility: { id, active } }: { facility: Facility }) {
         onPress={() => counting.mutate({ id, active: false })}
       />
       {affectedCount !== undefined && (
-        <ConfirmationDialog
+        <ConfirmedAction
           icon="power"
           title={t('facilities.staff.deactivateTitle')}
           message={t('facilities.staff.deactivateMessage', { total: affectedCount })}
           confirmLabel={t('facilities.staff.deactivate')}
-          isBusy={update.isPending}
-          onConfirm={() =>
-            update.mutate(
-              { id, active: false, confirmedCancellationCount: affectedCount },
-              { onSettled: counting.reset },
-            )
-          }
-          onCancel={counting.reset}
+          successMessage={t('facilities.staff.deactivated')}
+          onConfirm={() => update.mutateAsync({ id, active: false, confirmedCancellationCount: affectedCount })}
+          onClose={counting.reset}
         />
       )}
     </>
