@@ -14,6 +14,7 @@ import {
   fakeTokenStorage,
 } from './browser/fakeDevice';
 import { fakeDocuments } from './browser/fakeDocuments';
+import { installFakeFontScale } from './browser/fakeFontScale';
 import { fakePhotos } from './browser/fakePhotos';
 import { fakeScanner } from './browser/fakeScanner';
 import { fakeSharing } from './browser/fakeSharing';
@@ -25,6 +26,8 @@ const { testServerAddresses } = window as { testServerAddresses?: ServerAddresse
 
 const server = testServerAddresses ?? getServerAddresses(location.hostname);
 const pushPermission = (localStorage.getItem('fakePushPermission') ?? 'granted') as PermissionState;
+const fontScale = Number(localStorage.getItem('fakeFontScale') ?? 1);
+if (fontScale !== 1) installFakeFontScale(fontScale);
 
 const services: Services = {
   server,

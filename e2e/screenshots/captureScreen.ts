@@ -11,6 +11,8 @@ import { getSampleToken, getStack, type Login } from '../support/stack';
 export type Messages = ReturnType<typeof collectMessages>;
 
 const HEIGHTS = { 320: 640, 390: 844 };
+const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
+const DIRECTORY_SUFFIX = FONT_SCALE === 1 ? '' : `-text-${Math.round(FONT_SCALE * 100)}`;
 const ALL_VARIANTS = (['en', 'ar'] as const).flatMap((language) =>
   (['light', 'dark'] as const).flatMap((theme) =>
     ([390, 320] as const).map((width) => ({ name: `${language}-${theme}-${width}`, language, theme, width })),
@@ -48,11 +50,14 @@ export function captureScreen(
       const token = typeof login === 'function' ? await login() : login ? getSampleToken(login) : null;
       const page = await openApp(token, {
         path: typeof screenPath === 'function' ? await screenPath(token!) : screenPath,
-        beforeLoad,
+        async beforeLoad(newPage) {
+          await newPage.addInitScript((scale) => localStorage.setItem('fakeFontScale', scale), String(FONT_SCALE));
+          await beforeLoad?.(newPage);
+        },
         locale: language,
         colorScheme: theme,
         reducedMotion: 'reduce',
-        viewport: { width, height: HEIGHTS[width] },
+        viewport: { width, height: Number(process.env.SCREEN_HEIGHT ?? HEIGHTS[width]) },
       });
       await expect(page.getByRole('heading').first()).toBeVisible();
       await prepare?.(page, collectMessages(language));
@@ -60,7 +65,8 @@ export function captureScreen(
       await page.mouse.move(0, 0);
       // Toasts, images and list layout settle within this time.
       await page.waitForTimeout(600);
-      await page.screenshot({ path: path.join(ROOT_DIRECTORY, '.output', 'screenshots', name, `${screenName}.png`) });
+      const outputDirectory = path.join(ROOT_DIRECTORY, '.output', 'screenshots', name + DIRECTORY_SUFFIX);
+      await page.screenshot({ path: path.join(outputDirectory, `${screenName}.png`) });
 
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
