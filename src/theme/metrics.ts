@@ -24,5 +24,5 @@ export const shadows = {
   bar: '0 -2px 10px rgba(10, 42, 94, 0.08)',
 } as const;
 
-/** The text scale at which labels in fixed-height controls stop growing. */
+/** The text scale at which the text of title bars and tab bars stops growing. Content has no limit. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.4;

@@ -74,7 +74,7 @@ export function Button({
           variant={isCompact ? 'label' : 'row'}
           color={colors.label}
           isCentered
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          maxFontSizeMultiplier={variant === 'onBand' ? COMPACT_FONT_SCALE_LIMIT : undefined}
           style={layoutStyles.shrinkable}
         >
           {label}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { radius, sizes, type Tone, useAppTheme } from '@/theme';
 
 import { Icon, type IconName } from '../Icon/Icon';
@@ -9,12 +10,22 @@ interface IconTileProps {
   tone?: Tone;
   size?: number;
   isRound?: boolean;
+  /** By default a square tile, which leads a row, leaves its width to large text. */
+  isAlwaysShown?: boolean;
 }
 
-export function IconTile({ icon, tone = 'primary', size = sizes.touchTarget, isRound }: IconTileProps) {
+export function IconTile({
+  icon,
+  tone = 'primary',
+  size = sizes.touchTarget,
+  isRound,
+  isAlwaysShown = isRound,
+}: IconTileProps) {
   const { palette } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const shape = { width: size, height: size, borderRadius: isRound ? radius.pill : radius.tile };
 
+  if (hasLargeText && !isAlwaysShown) return null;
   return (
     <View style={[styles.tile, shape, { backgroundColor: palette.tones[tone].tint }]}>
       <Icon name={icon} tone={tone} size={size / 2} />

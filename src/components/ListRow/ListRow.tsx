@@ -2,7 +2,8 @@ import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'reac
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
 
-import { COMPACT_FONT_SCALE_LIMIT, spacing, type Tone } from '@/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { spacing, type Tone } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
@@ -30,7 +31,7 @@ export interface ListRowProps {
 /** A row of a RowGroup or a Sheet. Large text is not truncated. */
 export function ListRow({ title, subtitle, icon, tone, leading, chip, trailing, onPress }: ListRowProps) {
   const { width, fontScale } = useWindowDimensions();
-  const hasLargeText = fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const hasLargeText = useHasLargeText();
   const isNarrow = width / fontScale < INLINE_CHIP_WIDTH;
   const chevron = onPress && <Icon name="chevron-forward" />;
   const content = (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AccountContext } from '@/hooks/useAccount';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { t } from '@/i18n';
 import { brand, COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '@/theme';
 import { goBack } from '@/utils/navigation';
@@ -28,21 +29,26 @@ export function useBandColor(): string {
 
 export function TitleBar({ title, hasBackButton = true, trailing }: TitleBarProps) {
   const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const hasLargeText = useHasLargeText();
 
   return (
     <Column gap="sm" style={[styles.bar, { paddingTop, backgroundColor: useBandColor() }]}>
-      <Row style={styles.row}>
-        {hasBackButton && <RoundButton icon="arrow-back" variant="onBand" label={t('common.back')} onPress={goBack} />}
-        <AppText
-          variant="title"
-          role="heading"
-          color={brand.white}
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          style={layoutStyles.flexible}
-        >
-          {title}
-        </AppText>
+      <Row style={hasLargeText && styles.wrappingRow}>
+        <Row style={styles.heading}>
+          {hasBackButton && (
+            <RoundButton icon="arrow-back" variant="onBand" label={t('common.back')} onPress={goBack} />
+          )}
+          <AppText
+            variant="title"
+            role="heading"
+            color={brand.white}
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={layoutStyles.shrinkable}
+          >
+            {title}
+          </AppText>
+        </Row>
         {trailing}
       </Row>
       <OfflineBanner />
@@ -57,7 +63,8 @@ export function BandExtension() {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  row: { minHeight: sizes.touchTarget },
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.sm },
+  heading: { minHeight: sizes.touchTarget, flexGrow: 1, flexShrink: 1 },
   extension: {
     position: 'absolute',
     top: -OVERSCROLL_HEIGHT,

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
-import { layoutStyles, Row } from '../Layout/Layout';
+import { Row } from '../Layout/Layout';
 
 export function SectionTitle({ title, trailing }: { title: string; trailing?: ReactNode }) {
   return (
     <Row style={styles.row}>
-      <AppText variant="section" role="heading" style={layoutStyles.flexible}>
+      <AppText variant="section" role="heading" style={styles.title}>
         {title}
       </AppText>
       {trailing}
@@ -17,4 +17,7 @@ export function SectionTitle({ title, trailing }: { title: string; trailing?: Re
   );
 }
 
-const styles = StyleSheet.create({ row: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', marginTop: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE_LIMIT, radius, sizes, spacing, type Tone, useAppTheme } from '@/theme';
+import { radius, sizes, spacing, type Tone, useAppTheme } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
 import { layoutStyles, Row } from '../Layout/Layout';
@@ -17,12 +17,7 @@ export function StatusChip({ label, tone }: StatusChipProps) {
   return (
     <Row style={[styles.chip, { backgroundColor: tint }]}>
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <AppText
-        variant="captionStrong"
-        tone={tone}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={layoutStyles.shrinkable}
-      >
+      <AppText variant="captionStrong" tone={tone} style={layoutStyles.shrinkable}>
         {label}
       </AppText>
     </Row>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { sizes, spacing, type Tone } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
@@ -32,6 +33,7 @@ interface SummaryCardProps {
 /** The list row of a record that a user wrote, with its first photo as a thumbnail. */
 export function SummaryCard(props: SummaryCardProps) {
   const { icon, tone, title, author, details, text, photoKey, chip, remark, action, onPress } = props;
+  const headerLineLimit = useHasLargeText() ? undefined : 2;
 
   return (
     <Card isFlush>
@@ -40,15 +42,15 @@ export function SummaryCard(props: SummaryCardProps) {
           <Row>
             <IconTile icon={icon} tone={tone} />
             <Column gap="xxs" isFlexible>
-              <AppText variant="row" numberOfLines={2}>
+              <AppText variant="row" numberOfLines={headerLineLimit}>
                 {title}
               </AppText>
               {author ? (
-                <AppText variant="captionStrong" numberOfLines={2}>
+                <AppText variant="captionStrong" numberOfLines={headerLineLimit}>
                   {author}
                 </AppText>
               ) : null}
-              <AppText variant="caption" tone="neutral" numberOfLines={2}>
+              <AppText variant="caption" tone="neutral" numberOfLines={headerLineLimit}>
                 {details}
               </AppText>
             </Column>

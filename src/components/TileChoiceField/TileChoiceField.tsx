@@ -2,7 +2,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { COMPACT_FONT_SCALE_LIMIT, radius, sizes, spacing, type Tone, useAppTheme } from '@/theme';
+import { radius, sizes, spacing, type Tone, useAppTheme } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
 import type { Option } from '../FilterChips/FilterChips';
@@ -41,7 +41,7 @@ export function TileChoiceField<Values extends FieldValues>({
             >
               <Column gap="xs" style={layoutStyles.centered}>
                 <Icon name={option.icon} tone={option.tone} size={sizes.icon} />
-                <AppText variant="captionStrong" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+                <AppText variant="captionStrong" isCentered>
                   {option.label}
                 </AppText>
               </Column>

@@ -6,13 +6,21 @@ import { AppText } from '@/components/AppText/AppText';
 import { Button } from '@/components/Button/Button';
 import { Icon } from '@/components/Icon/Icon';
 import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { t } from '@/i18n';
 import { brand, radius, shadows, sizes, spacing } from '@/theme';
 
 export function MyPassShortcut() {
+  const isStacked = useHasLargeText();
+
   return (
-    <Row gap="xs" style={styles.card}>
-      <TouchableRipple borderless role="button" onPress={() => router.push('/my-pass')} style={styles.passButton}>
+    <View style={[styles.card, !isStacked && styles.inlineCard]}>
+      <TouchableRipple
+        borderless
+        role="button"
+        onPress={() => router.push('/my-pass')}
+        style={[styles.passButton, !isStacked && layoutStyles.flexible]}
+      >
         <Row>
           <View style={[layoutStyles.centered, styles.tile]}>
             <Icon name="qr-code" color={brand.white} />
@@ -33,14 +41,22 @@ export function MyPassShortcut() {
         icon="person-add"
         label={t('home.invite')}
         onPress={() => router.push('/permits/new')}
+        style={isStacked && styles.stackedInvite}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingEnd: spacing.lg, borderRadius: radius.card, backgroundColor: brand.blue, boxShadow: shadows.raised },
-  passButton: { flex: 1, paddingStart: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.card },
+  card: { borderRadius: radius.card, backgroundColor: brand.blue, boxShadow: shadows.raised },
+  inlineCard: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.lg },
+  passButton: {
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
+  stackedInvite: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
   tile: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

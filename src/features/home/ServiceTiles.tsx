@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText/AppText';
 import { Card } from '@/components/Card/Card';
 import { IconTile } from '@/components/IconTile/IconTile';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 
@@ -22,7 +23,8 @@ const THREE_COLUMN_WIDTH = 350;
 
 export function ServiceTiles() {
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= THREE_COLUMN_WIDTH ? '30%' : '45%';
+  const isList = useHasLargeText();
+  const gridBasis = width / fontScale >= THREE_COLUMN_WIDTH ? '30%' : '45%';
 
   return (
     <Row style={[layoutStyles.wrapping, styles.grid]}>
@@ -30,11 +32,11 @@ export function ServiceTiles() {
         <Card
           key={name}
           onPress={() => router.push(`/${name}`)}
-          style={{ flexBasis, flexGrow: 1 }}
-          contentStyle={styles.tile}
+          style={{ flexBasis: isList ? '100%' : gridBasis, flexGrow: 1 }}
+          contentStyle={isList ? styles.listTile : styles.tile}
         >
-          <IconTile icon={icon} tone={tone} size={sizes.control} />
-          <AppText variant="label" isCentered>
+          <IconTile icon={icon} tone={tone} size={sizes.control} isAlwaysShown />
+          <AppText variant="label" isCentered={!isList} style={layoutStyles.shrinkable}>
             {t(`home.tiles.${name}`)}
           </AppText>
         </Card>
@@ -45,5 +47,6 @@ export function ServiceTiles() {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
+  listTile: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   tile: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });
