@@ -1,9 +1,17 @@
 import { createEmail, signIn } from '../support/api';
-import { getButton, getField } from '../support/fixtures';
+import { getButton, getField, getText } from '../support/fixtures';
 
 import { breakRoute, captureScreen } from './captureScreen';
 
 captureScreen('sign-in', {});
+captureScreen('sign-in-submitting', {
+  beforeLoad: breakRoute('/auth/code', 'hang'),
+  async prepare(page, { account, common }) {
+    await getField(page, common.email).fill('mona@example.com');
+    await getButton(page, account.signIn.sendCode).click();
+  },
+  isLoading: true,
+});
 captureScreen('sign-in-code', {
   path: '/sign-in-code?email=mona@example.com',
   prepare: (page, { account }) => getField(page, account.signIn.codeLabel).fill('482'),
@@ -21,11 +29,28 @@ captureScreen('status-rejected', { login: 'rejected' });
 captureScreen('status-disabled', { login: 'disabled' });
 captureScreen('services', { login: 'owner' });
 captureScreen('services-unit-sheet', { login: 'coOwner', prepare: (page) => getButton(page, /B12/).click() });
+captureScreen('services-offline', {
+  login: 'owner',
+  async prepare(page, { news }) {
+    await getText(page, news.latest).waitFor();
+    await page.context().setOffline(true);
+  },
+});
 captureScreen('more', { login: 'coOwner', path: '/more' });
 captureScreen('my-units', { login: 'coOwner', path: '/units' });
 captureScreen('add-unit', { login: 'owner', path: '/units/new' });
 captureScreen('profile', { login: 'coOwner', path: '/profile' });
 captureScreen('profile-edit', { login: 'owner', path: '/profile/edit' });
+captureScreen('profile-edit-discard', {
+  login: 'owner',
+  path: '/profile',
+  async prepare(page, { common }) {
+    await getButton(page, common.edit).click();
+    await getField(page, common.fullName).fill('Mona');
+    await getButton(page, common.back).click();
+    await page.getByRole('dialog').waitFor();
+  },
+});
 captureScreen('about', { login: 'owner', path: '/about' });
 captureScreen('not-found', { login: 'owner', path: '/unknown' });
 captureScreen('staff-registrations', { login: 'staff' });

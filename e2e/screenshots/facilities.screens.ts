@@ -45,6 +45,16 @@ captureScreen('booking-confirmed', {
     await page.getByRole('dialog').waitFor();
   },
 });
+captureScreen('booking-failed', {
+  login: 'owner',
+  path: bookingPath,
+  beforeLoad: breakRoute('/bookings', 'fail'),
+  async prepare(page, messages) {
+    await chooseSlot(page, messages, 2);
+    await getButton(page, /15:00/).click();
+    await page.getByTestId('toast').waitFor();
+  },
+});
 captureScreen('bookings', { login: 'owner', path: '/bookings' });
 captureScreen('bookings-empty', { login: createOwnerToken, path: '/bookings' });
 captureScreen('staff-facilities', { login: 'staff', path: '/staff/facilities' });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { callApi, createOwner } from '../support/api';
-import { getButton, getField } from '../support/fixtures';
+import { getButton, getField, getText } from '../support/fixtures';
 import { chooseLibraryPhotos, createMaintenanceRequest, createNoisyJpeg } from '../support/maintenance';
 import { getSampleToken } from '../support/stack';
 
@@ -64,6 +64,17 @@ captureScreen('photo-viewer', {
 for (const status of ['quoted', 'in_progress', 'completed', 'cancelled']) {
   captureScreen(`maintenance-${status.replace('_', '-')}`, { login: 'owner', path: findRequestPath(status) });
 }
+captureScreen('maintenance-request-loading', {
+  login: 'owner',
+  path: findRequestPath('quoted'),
+  beforeLoad: breakRoute('/maintenance-requests', 'hang'),
+  isLoading: true,
+});
+captureScreen('maintenance-request-missing', {
+  login: createOwnerToken,
+  path: findRequestPath('quoted'),
+  prepare: (page, { common }) => getText(page, common.missingRecordTitle).waitFor(),
+});
 captureScreen('maintenance-submitted', {
   login: createOwnerToken,
   async path(token) {

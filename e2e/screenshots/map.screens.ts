@@ -8,6 +8,11 @@ captureScreen('map-search', {
   path: '/map',
   prepare: (page) => page.getByRole('searchbox').fill('palm'),
 });
+captureScreen('map-no-match', {
+  login: 'owner',
+  path: '/map',
+  prepare: (page) => page.getByRole('searchbox').fill('airport'),
+});
 captureScreen('map-place', {
   login: 'owner',
   path: '/map',

@@ -1,8 +1,15 @@
 import { getButton, getField } from '../support/fixtures';
+import { getStack } from '../support/stack';
 
 import { captureScreen } from './captureScreen';
 
 captureScreen('news', { login: 'owner', path: '/news' });
+captureScreen('news-empty', {
+  login: 'owner',
+  path: '/news',
+  beforeLoad: (page) =>
+    page.route(`${getStack().apiUrl}/announcements*`, (route) => route.fulfill({ json: { next: null, results: [] } })),
+});
 captureScreen('news-event', {
   login: 'coOwner',
   path: '/news',

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/api/errors';
 import { t } from '@/i18n';
+import { goBack } from '@/utils/navigation';
 
 import { Card } from '../Card/Card';
 import { EmptyState } from '../EmptyState/EmptyState';
@@ -12,7 +13,7 @@ export interface QueryStatus extends Pick<UseQueryResult, 'error' | 'isPaused' |
   refetch(): Promise<unknown>;
 }
 
-/** What stands in for a query without data: its offline, error or loading state. */
+/** What stands in for a query without data: its offline, missing, error or loading state. */
 export function QueryFallback({ query, shape = 'rows' }: { query: QueryStatus; shape?: SkeletonShape }) {
   if (query.isPaused) {
     return (
@@ -22,6 +23,19 @@ export function QueryFallback({ query, shape = 'rows' }: { query: QueryStatus; s
           tone="warning"
           title={t('common.offlineTitle')}
           message={t('common.offlineMessage')}
+        />
+      </Card>
+    );
+  }
+  if (query.error?.code === 'not_found') {
+    return (
+      <Card>
+        <EmptyState
+          icon="file-tray"
+          tone="neutral"
+          title={t('common.missingRecordTitle')}
+          message={getErrorMessage(query.error)}
+          action={{ label: t('common.goBack'), onPress: goBack }}
         />
       </Card>
     );

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText/AppText';
 import { FieldFrame, useFieldBoxStyle } from '@/components/Form/FieldFrame';
 import { Row } from '@/components/Layout/Layout';
 import { isRtl, t } from '@/i18n';
-import { brand, COMPACT_FONT_SCALE_LIMIT } from '@/theme';
+import { brand, COMPACT_FONT_SCALE_LIMIT, radius } from '@/theme';
 import { extractDigits } from '@/utils/text';
 
 export const CODE_LENGTH = 6;
@@ -65,7 +65,7 @@ export function SignInCodeInput({ control, onComplete }: { control: Control<{ co
 
 const styles = StyleSheet.create({
   leftToRight: { flexDirection: 'row-reverse' },
-  box: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
+  box: { flex: 1, justifyContent: 'center', paddingHorizontal: 0, borderRadius: radius.tile },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: brand.transparent },
 });

@@ -35,7 +35,17 @@ test('a wrong code is explained beside the field and stays typed', async () => {
   await typeText('Sign-in code', '111111');
 
   expect(await screen.findByRole('alert', { name: /That code is not right/ })).toBeOnTheScreen();
+  expect(screen.queryByTestId('toast')).toBeNull();
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('111111');
+});
+
+test('a code that cannot be sent is reported in a toast', async () => {
+  const { api } = await openCodeScreen();
+  api.failRoute('POST /auth/verify', 'unreachable');
+
+  await typeText('Sign-in code', '111111');
+
+  expect(await screen.findByTestId('toast')).toHaveTextContent(/Could not reach the server/);
 });
 
 test('a new code can be sent after a minute', async () => {

@@ -51,7 +51,7 @@ function ContactForm({ contact }: { contact?: EmergencyContact }) {
         <TextField
           control={form.control}
           name="label"
-          icon="text-outline"
+          icon="business-outline"
           label={t('emergency.editor.label')}
           autoFocus={!contact}
         />

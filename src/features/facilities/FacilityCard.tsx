@@ -23,7 +23,7 @@ export function FacilityCard({ facility, onPress }: { facility: Facility; onPres
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconTile {...KIND_APPEARANCES[facility.kind]} size={sizes.dialogIcon} />
+        <IconTile {...KIND_APPEARANCES[facility.kind]} size={sizes.control} />
         <Column gap="xxs" isFlexible>
           <AppText variant="row">{facility.name}</AppText>
           <AppText>{t('common.time.window', { start: facility.openTime, end: facility.closeTime })}</AppText>

@@ -45,7 +45,7 @@ export function NewFeedbackScreen() {
           label={t('feedback.form.type')}
           options={TYPES.map((value) => ({ ...TYPE_ICONS[value], value, label: t(`feedback.types.${value}`) }))}
         />
-        <TextField control={form.control} name="subject" icon="text-outline" label={t('feedback.form.subject')} />
+        <TextField control={form.control} name="subject" icon="chatbubble-outline" label={t('feedback.form.subject')} />
         <TextField control={form.control} name="body" kind="paragraph" label={t('feedback.form.body')} />
         <PhotoField photoList={form.photoList} label={t('feedback.form.photo')} maxCount={1} />
       </FormCard>

@@ -62,7 +62,7 @@ export function AnnouncementFields({
             options={TYPES.map((value) => ({ value, label: t(`news.types.${value}`) }))}
           />
         )}
-        <TextField control={control} name="title" icon="text-outline" label={t('news.editor.title')} />
+        <TextField control={control} name="title" icon="newspaper-outline" label={t('news.editor.title')} />
         <TextField control={control} name="body" kind="paragraph" label={t('news.editor.body')} />
         {type === 'event' && (
           <>

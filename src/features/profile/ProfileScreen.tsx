@@ -48,7 +48,7 @@ export function ProfileScreen() {
         {units.length > 0 && (
           <LabelledValue
             label={t('account.profile.units')}
-            value={units.map((unit) => isolateLtr(unit.label)).join('\n')}
+            value={units.map((unit) => isolateLtr(unit.label)).join(t('common.listSeparator'))}
           />
         )}
       </RowGroup>

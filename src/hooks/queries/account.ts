@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getErrorMessage } from '@/api/errors';
 import {
   deleteAccount,
   fetchAccount,
@@ -10,7 +11,7 @@ import {
   verifySignInCode,
 } from '@/api/services/account';
 import { t } from '@/i18n';
-import { showSuccessToast } from '@/utils/toasts';
+import { showErrorToast, showSuccessToast } from '@/utils/toasts';
 
 import { useRuntime } from '../useRuntime';
 
@@ -32,7 +33,15 @@ export function useSendSignInCodeMutation() {
 
 export function useSignInMutation() {
   const { startSession } = useRuntime();
-  return useMutation({ mutationFn: verifySignInCode, onSuccess: ({ token, user }) => startSession(token, user) });
+  return useMutation({
+    mutationFn: verifySignInCode,
+    meta: { hasOwnErrorUi: true },
+    onSuccess: ({ token, user }) => startSession(token, user),
+    onError(error) {
+      // A refused code is already explained below its field.
+      if (!error.fields.code) showErrorToast(getErrorMessage(error));
+    },
+  });
 }
 
 /** Clears the phone even when the server cannot be told. */

@@ -91,6 +91,7 @@ function BookingForm({ facility, unitId }: { facility: Facility; unitId: string 
   const day = query.data;
   const slots = day?.results.filter((slot) => parseWallTime(slot.startsAt).isAfter(now));
   const selectedSlot = slots?.find((slot) => slot.slotStart === slotStart && slot.availability === 'open');
+  const isClosed = isClosedOn(facility, date);
   const isAtLimit = day !== undefined && day.weeklyBookingCount >= day.weeklyBookingLimit;
 
   function chooseSlot(choice: { date: string; slotStart: string }) {
@@ -133,23 +134,25 @@ function BookingForm({ facility, unitId }: { facility: Facility; unitId: string 
       {slots ? (
         <SlotChoices
           slots={slots}
-          isClosed={isClosedOn(facility, date)}
+          isClosed={isClosed}
           selectedSlot={selectedSlot}
           onSelect={(slot) => chooseSlot({ date, slotStart: slot.slotStart })}
         />
       ) : (
         <QueryFallback query={query} />
       )}
-      <Card>
-        <StepperField
-          control={form.control}
-          name="guests"
-          label={t('facilities.guests')}
-          hint={t('facilities.guestsHint')}
-          min={1}
-          max={facility.capacityPerSlot}
-        />
-      </Card>
+      {!isClosed && slots?.length !== 0 && (
+        <Card>
+          <StepperField
+            control={form.control}
+            name="guests"
+            label={t('facilities.guests')}
+            hint={t('facilities.guestsHint')}
+            min={1}
+            max={facility.capacityPerSlot}
+          />
+        </Card>
+      )}
       {selectedSlot && <CancellationNote cancellableUntil={selectedSlot.cancellableUntil} />}
       {newBooking && <BookingConfirmation booking={newBooking} onClose={closeConfirmation} />}
     </Screen>

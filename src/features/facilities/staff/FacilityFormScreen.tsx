@@ -73,7 +73,7 @@ function FacilityForm({ facility }: { facility?: Facility }) {
       submitLabel={t('common.save')}
     >
       <FormCard>
-        <TextField control={control} name="name" icon="text-outline" label={t('facilities.form.name')} />
+        <TextField control={control} name="name" icon="pricetag-outline" label={t('facilities.form.name')} />
         <ChoiceField
           control={control}
           name="kind"
