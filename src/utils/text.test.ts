@@ -31,6 +31,7 @@ test('an amount cannot wrap away from its currency in Arabic', async () => {
 test.each([
   ['Mona Adel Hassan', 'MA'],
   ['منى عادل', 'م'],
+  ['هالة مصطفى', 'هـ'],
 ])('the initials of %s are %s', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
 });

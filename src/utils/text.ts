@@ -56,5 +56,6 @@ export function getFirstName(fullName: string): string {
 export function getInitials(fullName: string): string {
   const initials = fullName.split(' ').map((word) => [...word][0] ?? '');
   const initialCount = ARABIC_LETTER.test(fullName) ? 1 : 2;
-  return initials.slice(0, initialCount).join('').toUpperCase();
+  // A lone ه reads as the digit ٥, so it takes its conventional joining stroke.
+  return initials.slice(0, initialCount).join('').toUpperCase().replace('ه', 'هـ');
 }

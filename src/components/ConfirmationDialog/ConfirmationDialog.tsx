@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     borderWidth: 1,
   },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  content: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
 });

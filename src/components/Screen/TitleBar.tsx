@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,9 @@ import { OfflineBanner } from './OfflineBanner';
 
 /** Fills the gap that pulling the content down would open on iOS. */
 const OVERSCROLL_HEIGHT = 600;
+
+/** True for the title bar's `trailing`, which stands on a brand colour. */
+export const IsOnBandContext = createContext(false);
 
 export interface TitleBarProps {
   title: string;
@@ -49,7 +52,7 @@ export function TitleBar({ title, hasBackButton = true, trailing }: TitleBarProp
             {title}
           </AppText>
         </Row>
-        {trailing}
+        <IsOnBandContext value>{trailing}</IsOnBandContext>
       </Row>
       <OfflineBanner />
     </Column>

@@ -1,9 +1,11 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing, type Tone, useAppTheme } from '@/theme';
+import { brand, COMPACT_FONT_SCALE_LIMIT, lightPalette, radius, sizes, spacing, type Tone, useAppTheme } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
 import { layoutStyles, Row } from '../Layout/Layout';
+import { IsOnBandContext } from '../Screen/TitleBar';
 
 export interface StatusChipProps {
   label: string;
@@ -12,12 +14,19 @@ export interface StatusChipProps {
 
 /** Fills its parent's width in a Column; put it in a Row to keep it snug. */
 export function StatusChip({ label, tone }: StatusChipProps) {
-  const { color, tint } = useAppTheme().palette.tones[tone];
+  const { palette } = useAppTheme();
+  const isOnBand = use(IsOnBandContext);
+  const { color, tint } = isOnBand ? { ...lightPalette.tones[tone], tint: brand.white } : palette.tones[tone];
 
   return (
     <Row style={[styles.chip, { backgroundColor: tint }]}>
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <AppText variant="captionStrong" tone={tone} style={layoutStyles.shrinkable}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={isOnBand ? COMPACT_FONT_SCALE_LIMIT : undefined}
+        style={layoutStyles.shrinkable}
+      >
         {label}
       </AppText>
     </Row>

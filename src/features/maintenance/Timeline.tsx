@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MaintenanceRequest, MaintenanceStatus } from '@/api/services/maintenance';
 import { AppText } from '@/components/AppText/AppText';
@@ -21,6 +21,9 @@ const MARKERS: Record<StepState, { name: IconName; tone: Tone }> = {
   upcoming: { name: 'ellipse-outline', tone: 'neutral' },
 };
 
+/** Below this width, at the phone's text size, only some of the times would fit beside their labels. */
+const INLINE_TIME_WIDTH = 350;
+
 interface Step {
   state: StepState;
   label: string;
@@ -35,6 +38,7 @@ function getLatestState(status: MaintenanceStatus): StepState {
 
 function StepRow({ step: { state, label, time, details }, isLast }: { step: Step; isLast: boolean }) {
   const { palette } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
   const isUpcoming = state === 'upcoming';
   const lineColor = state === 'done' ? palette.tones.success.color : palette.divider;
 
@@ -45,7 +49,7 @@ function StepRow({ step: { state, label, time, details }, isLast }: { step: Step
         {!isLast && <View style={[styles.line, { backgroundColor: lineColor }]} />}
       </View>
       <View style={[styles.text, !isLast && styles.spaced]}>
-        <Row gap="xxs" style={[layoutStyles.wrapping, styles.heading]}>
+        <View style={width / fontScale >= INLINE_TIME_WIDTH && styles.inlineHeading}>
           <AppText
             variant={isUpcoming ? 'body' : 'label'}
             tone={isUpcoming ? 'neutral' : undefined}
@@ -59,7 +63,7 @@ function StepRow({ step: { state, label, time, details }, isLast }: { step: Step
               {time}
             </AppText>
           ) : null}
-        </Row>
+        </View>
         {details ? (
           <AppText variant="caption" tone="neutral">
             {details}
@@ -105,5 +109,11 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: spacing.xxs, marginVertical: -spacing.xxs },
   text: { flex: 1, paddingTop: spacing.xxs },
   spaced: { paddingBottom: spacing.md },
-  heading: { justifyContent: 'space-between', columnGap: spacing.sm },
+  inlineHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

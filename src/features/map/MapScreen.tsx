@@ -58,7 +58,7 @@ export function MapScreen() {
   const [isListOpen, setIsListOpen] = useState(false);
   const markers = [buildMarker(gate, 'gate')];
   if (selectedPlace && selectedPlace.id !== gate.id) markers.push(buildMarker(selectedPlace, 'selection'));
-  const surface = { backgroundColor: palette.card };
+  const surface = { backgroundColor: palette.card, borderColor: palette.divider };
 
   function selectPlace(place: Place) {
     Keyboard.dismiss();
@@ -146,5 +146,5 @@ const styles = StyleSheet.create({
   results: { flexGrow: 0, borderRadius: radius.card },
   controlRow: { flex: 1, alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
   attribution: { ...layoutStyles.shrinkable, paddingHorizontal: spacing.sm, borderRadius: radius.tile },
-  controls: { padding: spacing.xxs, borderRadius: radius.pill, boxShadow: shadows.raised },
+  controls: { padding: spacing.xxs, borderRadius: radius.pill, borderWidth: 1, boxShadow: shadows.raised },
 });

@@ -58,7 +58,7 @@ export const news = defineMessages(
       alertTitle: 'تنبيه كل الملاك؟',
       alertMessage: 'سيصل إشعار إلى هواتف كل الملاك فورًا. التعديلات اللاحقة لا تُرسل.',
       alertConfirm: 'إرسال التنبيه',
-      withdraw: 'سحب',
+      withdraw: 'سحب الخبر',
       withdrawTitle: 'سحب هذا الخبر؟',
       withdrawMessage: 'سيختفي عند كل الملاك، ولا يمكن التراجع عن ذلك.',
       withdrawn: 'تم سحب الخبر',
