@@ -11,6 +11,7 @@ import { I18nManager, Platform, Share, type View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { releaseCapture } from 'react-native-view-shot';
 
+import { OverlayHost } from '@/components/Sheet/OverlayHost';
 import { createAppTheme } from '@/theme';
 import { parseWallTime } from '@/utils/compoundTime';
 
@@ -144,13 +145,15 @@ test("the picker returns the compound's clock reading", () => {
   const onPick = jest.fn();
   render(
     <PaperProvider theme={createAppTheme(false)}>
-      <DeviceDateTimePicker
-        title="From"
-        mode="time"
-        value={parseWallTime('2027-01-10T18:00')}
-        onPick={onPick}
-        onCancel={jest.fn()}
-      />
+      <OverlayHost>
+        <DeviceDateTimePicker
+          title="From"
+          mode="time"
+          value={parseWallTime('2027-01-10T18:00')}
+          onPick={onPick}
+          onCancel={jest.fn()}
+        />
+      </OverlayHost>
     </PaperProvider>,
   );
 

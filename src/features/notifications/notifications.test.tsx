@@ -89,7 +89,12 @@ test('switching a topic off mutes all of its kinds', async () => {
   fireEvent(await screen.findByLabelText('Visitors at the gate'), 'valueChange', false);
   await advanceTime(50);
 
-  expect(api.notifications.settings.mutedKinds).toEqual(['permit_used', 'manual_entry']);
+  expect(api.notifications.settings.mutedKinds).toEqual([
+    'permit_used',
+    'permit_revoked',
+    'tenant_pass_revoked',
+    'manual_entry',
+  ]);
 });
 
 test('signing out offline invalidates the handle', async () => {
