@@ -1,6 +1,6 @@
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
-export const radius = { tile: 12, card: 16, tabBar: 20, sheet: 24, banner: 48, pill: 999 } as const;
+export const radius = { tile: 12, card: 16, tabBar: 20, sheet: 24, button: 32, banner: 48, pill: 999 } as const;
 
 export const sizes = {
   dot: 6,

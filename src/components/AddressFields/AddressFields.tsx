@@ -3,7 +3,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { t } from '@/i18n';
 
 import { TextField } from '../Form/TextField';
-import { Column, layoutStyles, Row } from '../Layout/Layout';
+import { EqualColumns } from '../Layout/EqualColumns';
 
 interface AddressFieldsProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -12,7 +12,7 @@ interface AddressFieldsProps<Values extends FieldValues> {
   onSubmit?(): void;
 }
 
-/** A unit's building and number, side by side. */
+/** A unit's building and number. */
 export function AddressFields<Values extends FieldValues>({
   control,
   buildingName,
@@ -20,28 +20,24 @@ export function AddressFields<Values extends FieldValues>({
   onSubmit,
 }: AddressFieldsProps<Values>) {
   return (
-    <Row style={layoutStyles.topAligned}>
-      <Column isFlexible>
-        <TextField
-          control={control}
-          name={buildingName}
-          kind="label"
-          icon="business-outline"
-          label={t('account.registration.building')}
-          placeholder={t('account.registration.buildingHint')}
-        />
-      </Column>
-      <Column isFlexible>
-        <TextField
-          control={control}
-          name={numberName}
-          kind="label"
-          icon="home-outline"
-          label={t('account.registration.unitNumber')}
-          placeholder={t('account.registration.unitNumberHint')}
-          onSubmit={onSubmit}
-        />
-      </Column>
-    </Row>
+    <EqualColumns>
+      <TextField
+        control={control}
+        name={buildingName}
+        kind="label"
+        icon="business-outline"
+        label={t('account.registration.building')}
+        placeholder={t('account.registration.buildingHint')}
+      />
+      <TextField
+        control={control}
+        name={numberName}
+        kind="label"
+        icon="home-outline"
+        label={t('account.registration.unitNumber')}
+        placeholder={t('account.registration.unitNumberHint')}
+        onSubmit={onSubmit}
+      />
+    </EqualColumns>
   );
 }

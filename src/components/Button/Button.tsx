@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 
@@ -7,6 +8,7 @@ import { brand, COMPACT_FONT_SCALE_LIMIT, type Palette, radius, sizes, spacing, 
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { layoutStyles, Row } from '../Layout/Layout';
+import { IsInTitleBarContext } from '../Screen/TitleBarContext';
 
 function getVariants({ text, fieldBorder, tones }: Palette) {
   const clear = brand.transparent;
@@ -47,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = getVariants(useAppTheme().palette)[variant];
+  const isInTitleBar = use(IsInTitleBarContext);
   const surface = {
     minHeight: isCompact ? sizes.touchTarget : sizes.control,
     backgroundColor: colors.fill,
@@ -74,7 +77,7 @@ export function Button({
           variant={isCompact ? 'label' : 'row'}
           color={colors.label}
           isCentered
-          maxFontSizeMultiplier={variant === 'onBand' ? COMPACT_FONT_SCALE_LIMIT : undefined}
+          maxFontSizeMultiplier={isInTitleBar ? COMPACT_FONT_SCALE_LIMIT : undefined}
           style={layoutStyles.shrinkable}
         >
           {label}
@@ -89,7 +92,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
     borderWidth: 1,
   },
   disabled: { opacity: 0.4 },

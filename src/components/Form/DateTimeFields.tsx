@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useCompoundNow } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useRuntime';
 import { t } from '@/i18n';
 import type { DateTimePickerProps } from '@/services/DateTimePicker';
@@ -19,7 +20,7 @@ import {
 
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
-import { layoutStyles, Row } from '../Layout/Layout';
+import { Column, layoutStyles, Row } from '../Layout/Layout';
 
 import { FieldFrame, type FieldProps, useFieldBoxStyle } from './FieldFrame';
 
@@ -102,14 +103,16 @@ export function DateTimeField<Values extends FieldValues>({
 }: DateFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
   const now = useCompoundNow();
+  const isInline = !useHasLargeText();
+  const Container = isInline ? Row : Column;
   const value = parseWallTime(field.value);
   const saveValue = (day: WallTime, clock: WallTime) =>
     field.onChange(day.hour(clock.hour()).minute(clock.minute()).format(DATE_TIME_FORMAT));
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <Row gap="sm">
-        <View style={layoutStyles.flexible}>
+      <Container gap="sm">
+        <View style={isInline && layoutStyles.flexible}>
           <PickerButton
             {...limits}
             mode="date"
@@ -128,7 +131,7 @@ export function DateTimeField<Values extends FieldValues>({
           hasError={fieldState.invalid}
           onPick={(clock) => saveValue(value, clock)}
         />
-      </Row>
+      </Container>
     </FieldFrame>
   );
 }

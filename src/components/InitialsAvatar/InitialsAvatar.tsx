@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { brand, radius, sizes, useAppTheme } from '@/theme';
 import { getInitials } from '@/utils/text';
 
@@ -14,9 +15,13 @@ interface InitialsAvatarProps {
 
 export function InitialsAvatar({ name, size = sizes.touchTarget, isOnBand }: InitialsAvatarProps) {
   const { primary } = useAppTheme().palette.tones;
+  const hasLargeText = useHasLargeText();
+  const isInRow = size === sizes.touchTarget && !isOnBand;
   const color = isOnBand ? brand.navy : primary.color;
   const backgroundColor = isOnBand ? brand.white : primary.tint;
 
+  // Like an IconTile, it leaves its width to a row's large text.
+  if (hasLargeText && isInRow) return null;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       {name ? (

@@ -59,7 +59,7 @@ function AddTile({ isBusy, onPress }: { isBusy: boolean; onPress(): void }) {
     >
       <Column gap="xxs" isFlexible style={layoutStyles.centered}>
         {isBusy ? <ActivityIndicator aria-label={t('common.loading')} /> : <Icon name="camera" tone="primary" />}
-        <AppText variant="captionStrong" tone="primary" allowFontScaling={false}>
+        <AppText variant="captionStrong" tone="primary" numberOfLines={1} adjustsFontSizeToFit>
           {t('photos.addShort')}
         </AppText>
       </Column>

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,12 +13,10 @@ import { Column, layoutStyles, Row } from '../Layout/Layout';
 import { RoundButton } from '../RoundButton/RoundButton';
 
 import { OfflineBanner } from './OfflineBanner';
+import { IsInTitleBarContext } from './TitleBarContext';
 
 /** Fills the gap that pulling the content down would open on iOS. */
 const OVERSCROLL_HEIGHT = 600;
-
-/** True for the title bar's `trailing`, which stands on a brand colour. */
-export const IsOnBandContext = createContext(false);
 
 export interface TitleBarProps {
   title: string;
@@ -52,7 +50,7 @@ export function TitleBar({ title, hasBackButton = true, trailing }: TitleBarProp
             {title}
           </AppText>
         </Row>
-        <IsOnBandContext value>{trailing}</IsOnBandContext>
+        <IsInTitleBarContext value>{trailing}</IsInTitleBarContext>
       </Row>
       <OfflineBanner />
     </Column>

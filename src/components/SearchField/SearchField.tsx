@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { t } from '@/i18n';
 import { radius, sizes, spacing, useAppTheme } from '@/theme';
 
@@ -20,6 +21,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, onSearch }: SearchFieldProps) {
   const { palette } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState('');
 
   useEffect(() => {
@@ -33,7 +35,7 @@ export function SearchField({ placeholder, onSearch }: SearchFieldProps) {
       <BareInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={hasLargeText ? t('common.search') : placeholder}
         value={text}
         onChangeText={setText}
         maxLength={MAX_LENGTH}

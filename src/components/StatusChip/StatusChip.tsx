@@ -5,7 +5,7 @@ import { brand, COMPACT_FONT_SCALE_LIMIT, lightPalette, radius, sizes, spacing, 
 
 import { AppText } from '../AppText/AppText';
 import { layoutStyles, Row } from '../Layout/Layout';
-import { IsOnBandContext } from '../Screen/TitleBar';
+import { IsInTitleBarContext } from '../Screen/TitleBarContext';
 
 export interface StatusChipProps {
   label: string;
@@ -15,8 +15,8 @@ export interface StatusChipProps {
 /** Fills its parent's width in a Column; put it in a Row to keep it snug. */
 export function StatusChip({ label, tone }: StatusChipProps) {
   const { palette } = useAppTheme();
-  const isOnBand = use(IsOnBandContext);
-  const { color, tint } = isOnBand ? { ...lightPalette.tones[tone], tint: brand.white } : palette.tones[tone];
+  const isInTitleBar = use(IsInTitleBarContext);
+  const { color, tint } = isInTitleBar ? { ...lightPalette.tones[tone], tint: brand.white } : palette.tones[tone];
 
   return (
     <Row style={[styles.chip, { backgroundColor: tint }]}>
@@ -24,7 +24,7 @@ export function StatusChip({ label, tone }: StatusChipProps) {
       <AppText
         variant="captionStrong"
         color={color}
-        maxFontSizeMultiplier={isOnBand ? COMPACT_FONT_SCALE_LIMIT : undefined}
+        maxFontSizeMultiplier={isInTitleBar ? COMPACT_FONT_SCALE_LIMIT : undefined}
         style={layoutStyles.shrinkable}
       >
         {label}

@@ -66,6 +66,12 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radius.tabBar,
     boxShadow: shadows.bar,
   },
-  tab: { flex: 1, height: sizes.tabBar, justifyContent: 'center', borderRadius: radius.tabBar },
+  tab: {
+    flex: 1,
+    minHeight: sizes.tabBar,
+    paddingVertical: spacing.sm,
+    justifyContent: 'center',
+    borderRadius: radius.tabBar,
+  },
   badge: { position: 'absolute', top: -spacing.sm, start: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { EmergencyContact } from '@/api/services/emergencyContacts';
 import { AppText } from '@/components/AppText/AppText';
@@ -32,8 +33,8 @@ function ContactCard({ contact: { id, label, number, order, isManagement }, isLa
 
   return (
     <Card>
-      <Row style={layoutStyles.topAligned}>
-        <Column gap="xxs" isFlexible>
+      <Row gap="sm" style={styles.header}>
+        <Column gap="xxs" style={layoutStyles.shrinkable}>
           <AppText variant="row">{label}</AppText>
           <AppText tone="neutral">{formatPhone(number)}</AppText>
         </Column>
@@ -120,3 +121,7 @@ export function ContactListScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'space-between' },
+});

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText/AppText';
 import { Card } from '@/components/Card/Card';
 import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
 import { useCompoundNow } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { t } from '@/i18n';
 import { brand, radius, sizes, spacing } from '@/theme';
 import { DATE_FORMAT, formatWeekday } from '@/utils/compoundTime';
@@ -16,6 +17,7 @@ import { isClosedOn } from './facilityDisplay';
 const DAY_COUNT = 14;
 /** The half day at the edge shows that the row scrolls. */
 const VISIBLE_DAY_COUNT = 6.5;
+const LARGE_TEXT_VISIBLE_DAY_COUNT = 3.5;
 
 interface DayPickerProps {
   facility: Facility;
@@ -27,7 +29,8 @@ interface DayPickerProps {
 export function DayPicker({ facility, value, onChange }: DayPickerProps) {
   const now = useCompoundNow();
   const rowWidth = useWindowDimensions().width - 2 * spacing.lg - spacing.sm;
-  const minWidth = Math.max(sizes.touchTarget, rowWidth / VISIBLE_DAY_COUNT - spacing.xs);
+  const visibleDayCount = useHasLargeText() ? LARGE_TEXT_VISIBLE_DAY_COUNT : VISIBLE_DAY_COUNT;
+  const minWidth = Math.max(sizes.touchTarget, rowWidth / visibleDayCount - spacing.xs);
   // Slots after midnight belong to the day on which the facility opened.
   const isOpenSinceYesterday = facility.closeTime <= facility.openTime && now.format('HH:mm') < facility.closeTime;
   const firstDay = isOpenSinceYesterday ? now.subtract(1, 'day') : now;

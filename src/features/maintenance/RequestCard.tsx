@@ -19,6 +19,7 @@ interface RequestCardProps {
 
 export function RequestCard({ request, ...cardProps }: RequestCardProps) {
   const now = useCompoundNow();
+  const dueCost = formatDueCost(request);
 
   return (
     <SummaryCard
@@ -29,7 +30,7 @@ export function RequestCard({ request, ...cardProps }: RequestCardProps) {
       text={request.description}
       photoKey={request.photoKeys[0]}
       chip={<StatusChip {...getStatusChip(request.status)} />}
-      remark={formatDueCost(request)}
+      remark={request.cost === '0.00' && dueCost ? t('maintenance.detail.free') : dueCost}
     />
   );
 }

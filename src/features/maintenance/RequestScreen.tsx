@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { MaintenanceRequest } from '@/api/services/maintenance';
 import { Button } from '@/components/Button/Button';
 import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
-import { layoutStyles, Row } from '@/components/Layout/Layout';
+import { EqualColumns } from '@/components/Layout/EqualColumns';
 import { CardRow } from '@/components/ListRow/ListRow';
 import { useAcceptQuoteMutation, useCancelRequestMutation, useRejectQuoteMutation } from '@/hooks/queries/maintenance';
 import { t } from '@/i18n';
@@ -24,21 +24,16 @@ function QuoteAnswer({ id, cost }: { id: string; cost: string }) {
   }
 
   return (
-    <Row>
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('maintenance.reject.label')}
-        onPress={() => setIsRejecting(true)}
-        style={layoutStyles.flexible}
-      />
-      <Button
-        isCompact
-        label={t('maintenance.detail.accept')}
-        isBusy={acceptance.isPending}
-        onPress={acceptQuote}
-        style={layoutStyles.flexible}
-      />
+    <>
+      <EqualColumns>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('maintenance.reject.label')}
+          onPress={() => setIsRejecting(true)}
+        />
+        <Button isCompact label={t('maintenance.detail.accept')} isBusy={acceptance.isPending} onPress={acceptQuote} />
+      </EqualColumns>
       {isRejecting && (
         <ConfirmedAction
           icon="close-circle"
@@ -50,7 +45,7 @@ function QuoteAnswer({ id, cost }: { id: string; cost: string }) {
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </Row>
+    </>
   );
 }
 

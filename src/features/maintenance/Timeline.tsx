@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/Icon/Icon';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
 import { useCompoundNow } from '@/hooks/useClock';
 import { t } from '@/i18n';
-import { spacing, type Tone, useAppTheme } from '@/theme';
+import { sizes, spacing, type Tone, useAppTheme } from '@/theme';
 import { formatDayAndTime } from '@/utils/compoundTime';
 import { formatMoney, isolateName, joinDetails } from '@/utils/text';
 
@@ -45,7 +45,7 @@ function StepRow({ step: { state, label, time, details }, isLast }: { step: Step
   return (
     <Row role="listitem" accessible style={styles.step}>
       <View style={styles.rail}>
-        <Icon {...MARKERS[state]} />
+        <Icon {...MARKERS[state]} size={sizes.icon * fontScale} />
         {!isLast && <View style={[styles.line, { backgroundColor: lineColor }]} />}
       </View>
       <View style={[styles.text, !isLast && styles.spaced]}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { MaintenanceRequest } from '@/api/services/maintenance';
 import { Button, type ButtonProps } from '@/components/Button/Button';
-import { layoutStyles, Row } from '@/components/Layout/Layout';
+import { EqualColumns } from '@/components/Layout/EqualColumns';
 import { Note } from '@/components/Note/Note';
 import { OwnerContact } from '@/components/OwnerContact/OwnerContact';
 import { t } from '@/i18n';
@@ -18,7 +18,7 @@ import { ALTERNATIVE_ACTIONS, NEXT_ACTIONS, type StaffAction } from './staffActi
 export function StaffRequestScreen() {
   const [openAction, setOpenAction] = useState<StaffAction>();
 
-  function renderButton(action: StaffAction | undefined, props: Partial<ButtonProps>) {
+  function renderButton(action: StaffAction | undefined, props?: Partial<ButtonProps>) {
     if (!action) return null;
     return <Button label={t(`maintenance.staff.${action}.label`)} onPress={() => setOpenAction(action)} {...props} />;
   }
@@ -26,10 +26,10 @@ export function StaffRequestScreen() {
   function renderFooter({ status }: MaintenanceRequest) {
     if (!isOpen(status)) return null;
     return (
-      <Row gap="sm">
-        {renderButton(ALTERNATIVE_ACTIONS[status], { variant: 'secondary', style: layoutStyles.flexible })}
-        {renderButton(NEXT_ACTIONS[status], { style: layoutStyles.flexible })}
-      </Row>
+      <EqualColumns>
+        {renderButton(ALTERNATIVE_ACTIONS[status], { variant: 'secondary' })}
+        {renderButton(NEXT_ACTIONS[status])}
+      </EqualColumns>
     );
   }
 
