@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -31,6 +31,7 @@ const positions = fc.integer({ min: -5000, max: 5000 });
 const cameras = fc.record({ x: positions, y: positions, scale: fc.double({ min: 0.01, max: 10, noNaN: true }) });
 
 test('MapKit mounts on iOS alone, and its content is replaced by files on the phone', async () => {
+  jest.useFakeTimers();
   render(
     <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
       <PaperProvider theme={createAppTheme(false)}>
@@ -42,8 +43,10 @@ test('MapKit mounts on iOS alone, and its content is replaced by files on the ph
       </PaperProvider>
     </QueryClientProvider>,
   );
-  await screen.findByLabelText('Main gate', {}, { timeout: 30_000 });
+  // MapKit waits for its tile files, and the tile view chooses its tiles in the first animation frame.
+  await act(() => jest.advanceTimersByTimeAsync(100));
 
+  expect(screen.getByLabelText('Main gate')).toBeOnTheScreen();
   const urlTemplate = `file:///cache/map-${mapData.version}-light/{z}-{x}-{y}.png`;
   expect(screen.UNSAFE_queryAllByType('UrlTile').map(({ props }) => props)).toMatchObject(
     Platform.OS === 'ios' ? [{ urlTemplate, shouldReplaceMapContent: true }] : [],
