@@ -18,7 +18,8 @@ test('check 9: a slot with 18 of 20 booked refuses 3 guests and takes 2', async 
   await getButton(page, 'Decrease Guests').click();
   await getButton(page, /^Book .* for 2$/).click();
   await expect(getText(page, 'Booking confirmed')).toBeVisible();
-  await expect(page.getByRole('radio', { name: '15:00 – 17:00, Full' })).toBeAttached();
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('radio', { name: '15:00 – 17:00, Full' })).toBeVisible();
 });
 
 test('a closure cancels the bookings that staff confirmed', async ({ openApp }) => {
