@@ -11,6 +11,15 @@ const findPermitPath = (name: string) => async (token: string) => {
   return `/permits/${results.find((permit: { holderName: string }) => permit.holderName === name).id}`;
 };
 
+async function createOwnerWithRevokedTenant(): Promise<string> {
+  const { token, unitId } = await createOwner();
+  const tenant = { name: 'Yasmin Raouf', phone: '01225550109', leaseStart: '2026-01-01', leaseEnd: '2099-12-30' };
+  const { passId } = await callApi(token, 'POST /tenants', { unitId, ...tenant });
+  const scan = await callApi(getSampleToken('guard'), 'POST /scans', { passId });
+  await callApi(getSampleToken('staff'), `POST /gate-events/${scan.id}/revoke-pass`);
+  return token;
+}
+
 async function checkPassId(page: Page, { guard, gate }: Messages, passId: string) {
   await getButton(page, guard.typeId).click();
   await getField(page, gate.passId).fill(passId);
@@ -44,6 +53,14 @@ captureScreen('permit-revoke', {
 });
 captureScreen('tenants', { login: 'owner', path: '/tenants' });
 captureScreen('tenant', { login: 'owner', path: '/tenants', prepare: (page) => getButton(page, /Yasmin/).click() });
+captureScreen('tenant-revoked', {
+  login: createOwnerWithRevokedTenant,
+  path: '/notifications',
+  async prepare(page, { gate }) {
+    await getButton(page, /Yasmin/).click();
+    await page.getByText(gate.tenants.revokedNote).waitFor();
+  },
+});
 captureScreen('tenant-form', { login: 'owner', path: '/tenants/new' });
 captureScreen('guard-scan', { login: 'guard' });
 captureScreen('guard-camera-blocked', {

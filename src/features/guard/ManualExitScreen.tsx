@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { GateEvent } from '@/api/services/gateEvents';
-import { CardRow } from '@/components/ListRow/ListRow';
-import { Note } from '@/components/Note/Note';
+import { ExplanationRow } from '@/components/ExplanationRow/ExplanationRow';
+import { CardRow, RowGroup } from '@/components/ListRow/ListRow';
 import { QueryList } from '@/components/QueryList/QueryList';
 import { ListScreen } from '@/components/Screen/ListScreen';
 import { useVisitorsInsideQuery } from '@/hooks/queries/gateEvents';
@@ -32,12 +32,23 @@ function ManualEntryRow({ entry, onPress }: { entry: GateEvent; onPress(): void 
 export function ManualExitScreen() {
   const query = useVisitorsInsideQuery();
   const [selectedEntry, setSelectedEntry] = useState<GateEvent>();
+  const instruction = (
+    <RowGroup>
+      <ExplanationRow
+        icon="exit"
+        tone="primary"
+        title={t('guard.manualExit.question')}
+        detail={t('guard.manualExit.hint')}
+      />
+    </RowGroup>
+  );
 
   return (
     <ListScreen title={t('guard.manualExit.title')}>
       <QueryList
+        hasOverlap
         query={query}
-        header={query.data?.length ? <Note text={t('guard.manualExit.hint')} /> : undefined}
+        header={query.data?.length ? instruction : undefined}
         empty={{
           icon: 'walk',
           tone: 'success',

@@ -5,15 +5,12 @@ import { TouchableRipple } from 'react-native-paper';
 import type { Listing } from '@/api/services/listings';
 import { AppText } from '@/components/AppText/AppText';
 import { Card } from '@/components/Card/Card';
-import { InitialsAvatar } from '@/components/InitialsAvatar/InitialsAvatar';
 import { Column, Row } from '@/components/Layout/Layout';
-import { CardRow } from '@/components/ListRow/ListRow';
+import { OwnerContact } from '@/components/OwnerContact/OwnerContact';
 import { PhotoImage } from '@/components/Photo/PhotoImage';
 import { PhotoViewer } from '@/components/Photo/PhotoViewer';
-import { useDialer } from '@/hooks/useDialer';
 import { t } from '@/i18n';
 import { brand, radius, sizes, spacing, useAppTheme } from '@/theme';
-import { formatPhone } from '@/utils/text';
 
 import { CoverPhoto } from './CoverPhoto';
 import { ListingSummary } from './ListingSummary';
@@ -72,8 +69,6 @@ function RejectionCard({ listing }: { listing: Listing }) {
 
 /** What every role sees of a listing. `children` follow the photos and the rent. */
 export function ListingDetails({ listing, children }: PropsWithChildren<{ listing: Listing }>) {
-  const callNumber = useDialer();
-
   return (
     <>
       <RejectionCard listing={listing} />
@@ -92,12 +87,7 @@ export function ListingDetails({ listing, children }: PropsWithChildren<{ listin
           {listing.description}
         </AppText>
       </Card>
-      <CardRow
-        leading={<InitialsAvatar name={listing.ownerName} />}
-        title={listing.ownerName}
-        subtitle={formatPhone(listing.ownerPhone)}
-        onPress={() => callNumber(listing.ownerPhone)}
-      />
+      <OwnerContact name={listing.ownerName} phone={listing.ownerPhone} unitLabels={[]} />
     </>
   );
 }

@@ -43,7 +43,7 @@ export const administration = defineMessages(
       noOwnerHint: 'An owner is added when you approve their registration.',
       rented: 'Rented',
       owners: 'Owners',
-      ownerSince: 'Owner since {{date}}',
+      ownerSince: 'Since {{date}}',
       tenants: 'Tenants',
       contact: 'Contact on record',
       contactHint: 'Registrations for this unit are compared with this phone number.',

@@ -73,6 +73,7 @@ export const gate = defineMessages(
       removeTitle: 'Remove this tenant?',
       removeMessage: 'The pass of {{name}} stops working at once.',
       removed: 'Tenant removed',
+      revokedNote: 'This pass no longer opens the gate. Ask management if you did not expect this.',
     },
     errors: {
       window_reversed: 'The end must be after the start.',
@@ -156,6 +157,7 @@ export const gate = defineMessages(
       removeTitle: 'حذف هذا المستأجر؟',
       removeMessage: 'سيتوقف تصريح {{name}} فورًا.',
       removed: 'تم حذف المستأجر',
+      revokedNote: 'لم يعد هذا التصريح يسمح بالدخول. راجع الإدارة إن لم تكن تتوقع ذلك.',
     },
     errors: {
       window_reversed: 'يجب أن تكون النهاية بعد البداية.',

@@ -54,7 +54,8 @@ export const guard = defineMessages(
     },
     manualExit: {
       title: 'Manual exit',
-      hint: 'These people came in without a pass. Tap the one who is leaving.',
+      question: 'Who is leaving?',
+      hint: 'These people came in without a pass. Tap a name.',
       emptyTitle: 'Nobody inside without a pass',
       emptyMessage: 'A manual entry from any gate is listed here until its exit, for up to 24 hours.',
       confirmTitle: 'Is {{name}} leaving?',
@@ -175,7 +176,8 @@ export const guard = defineMessages(
     },
     manualExit: {
       title: 'مغادرة يدوية',
-      hint: 'هؤلاء دخلوا دون تصريح. اضغط على اسم من يغادر.',
+      question: 'من يغادر الآن؟',
+      hint: 'هؤلاء دخلوا دون تصريح. اضغط على الاسم.',
       emptyTitle: 'لا أحد بالداخل دون تصريح',
       emptyMessage: 'يظهر هنا كل دخول يدوي من أي بوابة حتى المغادرة، ولمدة 24 ساعة على الأكثر.',
       confirmTitle: 'تسجيل مغادرة {{name}}؟',

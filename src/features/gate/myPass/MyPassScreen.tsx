@@ -51,9 +51,12 @@ export function MyPassScreen() {
                 {joinDetails(t('account.roles.owner'), compoundName)}
               </AppText>
             </Column>
-            <OwnerCodeView unitId={unit.id} size={size} />
+            <OwnerCodeView
+              unitId={unit.id}
+              size={size}
+              footer={<Note icon="scan" text={t('gate.myPass.instruction')} />}
+            />
           </Card>
-          <Note icon="scan" text={t('gate.myPass.instruction')} />
         </Screen>
       )}
     </UnitRequired>

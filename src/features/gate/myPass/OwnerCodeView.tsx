@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 
@@ -75,11 +76,13 @@ interface OwnerCodeViewProps {
   unitId: string;
   size: number;
   hint?: string;
+  /** Shown below a valid code. */
+  footer?: ReactNode;
   onPress?(): void;
 }
 
 /** The owner's rotating QR code. Its age is measured on the phone's own clock, which need not be right. */
-export function OwnerCodeView({ unitId, size, hint, onPress }: OwnerCodeViewProps) {
+export function OwnerCodeView({ unitId, size, hint, footer, onPress }: OwnerCodeViewProps) {
   const query = useOwnerCodeQuery(unitId, useIsFocused());
   const { data: code, dataUpdatedAt: receivedAt } = query;
   const expiresAt = receivedAt + (code?.expiresInSeconds ?? 0) * 1000;
@@ -93,6 +96,7 @@ export function OwnerCodeView({ unitId, size, hint, onPress }: OwnerCodeViewProp
         {formatPassId(code.temporaryId)}
       </AppText>
       <Countdown receivedAt={receivedAt} expiresAt={expiresAt} hint={hint} />
+      {footer}
     </Column>
   );
   if (!onPress) return content;

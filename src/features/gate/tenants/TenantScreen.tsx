@@ -6,6 +6,7 @@ import { Button } from '@/components/Button/Button';
 import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
 import { ListRow, RowGroup } from '@/components/ListRow/ListRow';
+import { Note } from '@/components/Note/Note';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
 import { Screen } from '@/components/Screen/Screen';
 import { useRemoveTenantMutation, useTenantQuery } from '@/hooks/queries/tenants';
@@ -29,16 +30,19 @@ function TenantContent({ tenant }: { tenant: Tenant }) {
   const name = isolateName(tenant.name);
 
   const footer = (
-    <Row>
-      <Button variant="dangerOutline" label={t('gate.tenants.remove')} onPress={() => setIsConfirming(true)} />
-      <Button
-        icon="share-social"
-        label={t('common.share')}
-        isDisabled={!isActive}
-        onPress={sharePass}
-        style={layoutStyles.flexible}
-      />
-    </Row>
+    <>
+      {tenant.gatePass.status === 'revoked' && <Note icon="ban" tone="danger" text={t('gate.tenants.revokedNote')} />}
+      <Row>
+        <Button variant="dangerOutline" label={t('gate.tenants.remove')} onPress={() => setIsConfirming(true)} />
+        <Button
+          icon="share-social"
+          label={t('common.share')}
+          isDisabled={!isActive}
+          onPress={sharePass}
+          style={layoutStyles.flexible}
+        />
+      </Row>
+    </>
   );
   return (
     <Screen title={t('gate.tenants.title')} trailing={<PassStatusChip pass={tenant.gatePass} />} footer={footer}>
