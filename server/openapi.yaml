@@ -1095,6 +1095,15 @@ paths:
           type: string
           format: date
       - in: query
+        name: direction
+        schema:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          minLength: 1
+      - in: query
         name: guardId
         schema:
           type: string
@@ -1270,6 +1279,15 @@ paths:
           type: string
           format: date
       - in: query
+        name: direction
+        schema:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          minLength: 1
+      - in: query
         name: guardId
         schema:
           type: string
@@ -1423,7 +1441,7 @@ paths:
           type: string
           x-spec-enum-id: 1346c469a475be65
           minLength: 1
-        description: Staff only; live by default.
+        description: For staff, live by default. Also filters the caller's own listings.
       tags:
       - listings
       security:
@@ -2381,7 +2399,8 @@ paths:
   /passes:
     get:
       operationId: passes_list
-      description: Visitor permits, newest first. Tenant passes come with their tenants.
+      description: Visitor permits, active or inside first, then newest first. Tenant
+        passes come with their tenants.
       parameters:
       - name: cursor
         required: false
@@ -3561,6 +3580,20 @@ components:
       - status
       - unitId
       - unitLabel
+    ClaimedUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        contactPhone:
+          type: string
+      required:
+      - contactName
+      - contactPhone
+      - id
     Closure:
       type: object
       properties:
@@ -4488,6 +4521,12 @@ components:
         createdAt:
           type: string
           format: date-time
+        liveListingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Another listing of the unit that is live. Only routes with
+            a listing's ID look it up.
       required:
       - bedrooms
       - createdAt
@@ -5338,6 +5377,11 @@ components:
         isPhoneMatching:
           type: boolean
           description: Staff only.
+        unit:
+          allOf:
+          - $ref: '#/components/schemas/ClaimedUnit'
+          nullable: true
+          description: Null unless the caller is staff and the unit is on record.
         ownerNames:
           type: array
           items:
@@ -5490,6 +5534,10 @@ components:
           type: string
           format: date-time
           nullable: true
+        isInside:
+          type: boolean
+          nullable: true
+          description: True for a visitor or tenant who awaits an exit.
         canRecordEntry:
           type: boolean
         canRecordExit:
@@ -5502,6 +5550,7 @@ components:
       - holderKind
       - holderName
       - id
+      - isInside
       - lastEntryAt
       - method
       - multiEntry
@@ -5858,6 +5907,7 @@ components:
           - unit_already_listed
           - unit_exists
           - unit_not_owned
+          - unknown_building
           - unknown_unit
           - weekly_limit_exceeded
           - window_ended

@@ -20,6 +20,7 @@ export function buildRegistration(overrides: Partial<Registration> = {}): Regist
     createdAt: SAMPLE_INSTANT,
     isUnitOnRecord: true,
     isPhoneMatching: false,
+    unit: { id: createId(), contactName: '', contactPhone: '' },
     ownerNames: [],
     ...overrides,
   };

@@ -76,6 +76,7 @@ export function buildScan(overrides: Partial<Scan> = {}): Scan {
     ...SAMPLE_WINDOW,
     multiEntry: false,
     lastEntryAt: null,
+    isInside: false,
     canRecordEntry: true,
     canRecordExit: true,
     ...overrides,
@@ -125,6 +126,14 @@ export function createGateResource() {
       : updateRecord(events, entryId, { isInsideWithoutPass: false });
   }
 
+  function updateTenant(id: string, changes: Schemas['PatchedUpdateTenantRequest']): Tenant {
+    const { leaseStart, leaseEnd } = findRecord(tenants, id);
+    const tenant = updateRecord(tenants, id, changes);
+    if (tenant.leaseStart === leaseStart && tenant.leaseEnd === leaseEnd) return tenant;
+    const passId = createId();
+    return updateRecord(tenants, id, { passId, gatePass: { ...tenant.gatePass, id: passId } });
+  }
+
   const routes = {
     'GET /passes/owner': () => ({ payload: 'owner-payload', temporaryId: createId(), expiresInSeconds: 90 }),
     'GET /passes': ({ query }) => createPage(permits.filter(({ unitId }) => unitId === query.unitId)),
@@ -135,7 +144,7 @@ export function createGateResource() {
     'GET /tenants': () => createPage(tenants),
     'POST /tenants': ({ body }) => addRecord(tenants, buildTenant(body)),
     'GET /tenants/{id}': ({ params }) => findRecord(tenants, params.id),
-    'PATCH /tenants/{id}': ({ params, body }) => updateRecord(tenants, params.id, body),
+    'PATCH /tenants/{id}': ({ params, body }) => updateTenant(params.id, body),
     'DELETE /tenants/{id}': ({ params }) => removeRecord(tenants, params.id),
     'POST /scans': () => {
       const scan = buildScan(nextScan);
@@ -143,7 +152,8 @@ export function createGateResource() {
       return scan;
     },
     'POST /scans/{id}/record': ({ params, body }) => updateRecord(events, params.id, body),
-    'GET /gate-events': () => createPage(events),
+    'GET /gate-events': ({ query: { search } }) =>
+      createPage(events.filter(({ holderName }) => !search || holderName?.includes(search))),
     'POST /gate-events': ({ body }) => addRecord(events, buildManualEntry(body)),
     'GET /gate-events/export': () => undefined,
     'GET /gate-events/inside': () =>

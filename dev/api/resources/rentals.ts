@@ -34,17 +34,26 @@ export function buildListing(overrides: Partial<Listing> = {}): Listing {
   };
 }
 
-function matchesFilter(listing: Listing, { ownerId, status = 'live' }: ListingFilter): boolean {
-  return ownerId ? listing.ownerId === ownerId : listing.status === status;
+function matchesFilter(listing: Listing, { ownerId, status }: ListingFilter): boolean {
+  if (!ownerId) return listing.status === (status ?? 'live');
+  return listing.ownerId === ownerId && (!status || listing.status === status);
 }
 
 export function createRentalsResource() {
   const listings: Listing[] = [];
 
+  function findListing(id: string): Listing {
+    const listing = findRecord(listings, id);
+    const liveListing = listings.find(
+      (other) => other !== listing && other.unitId === listing.unitId && other.status === 'live',
+    );
+    return { ...listing, liveListingId: liveListing?.id ?? null };
+  }
+
   const routes = {
     'GET /listings': ({ query }) => createPage(listings.filter((listing) => matchesFilter(listing, query))),
     'POST /listings': ({ body }) => addRecord(listings, buildListing(body)),
-    'GET /listings/{id}': ({ params }) => findRecord(listings, params.id),
+    'GET /listings/{id}': ({ params }) => findListing(params.id),
     'PATCH /listings/{id}': ({ params, body }) => updateRecord(listings, params.id, { ...body, status: 'pending' }),
     'DELETE /listings/{id}': ({ params }) => removeRecord(listings, params.id),
     'POST /listings/{id}/pause': ({ params }) => updateRecord(listings, params.id, { status: 'paused' }),

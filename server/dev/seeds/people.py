@@ -44,6 +44,7 @@ def seed_people() -> SamplePeople:
         Unit(building=building, number=str(number)) for building in ["A3", "B7", "B12", "C1"] for number in range(1, 13)
     )
     Unit.objects.filter(building="B7", number="12").update(contact_name="Omar Hassan", contact_phone="+201005550104")
+    Unit.objects.filter(building="C1", number="9").update(contact_name="Hany Lotfy", contact_phone="+201005550114")
     people = SamplePeople(
         owner=create_owner("owner@example.com", "Mona Adel", "+201005550101", "B12 4"),
         co_owner=create_owner("co-owner@example.com", "Tarek Aziz", "+201005550102", "B12 4", "A3 1"),

@@ -5,6 +5,7 @@ import csv
 import io
 import re
 from collections.abc import Iterable, Iterator, Sequence
+from datetime import date
 from itertools import islice
 from typing import Any
 
@@ -12,7 +13,7 @@ from django.conf import settings
 from django.db.models import QuerySet
 
 from geeran.accounts.models import Language
-from geeran.gate.models import GateEvent
+from geeran.gate.models import Direction, GateEvent
 from geeran.units.models import format_unit_label
 
 BATCH_SIZE = 2_000
@@ -58,6 +59,11 @@ COLUMNS = [
 ]
 
 
+def build_file_name(*, date_from: date | None, date_to: date | None) -> str:
+    days = sorted({day.isoformat() for day in (date_from, date_to) if day})
+    return "_".join(["gate-log", *days]) + ".csv"
+
+
 def escape_formula(text: str | None) -> str:
     return FORMULA_START.sub("'", text or "")
 
@@ -71,7 +77,8 @@ def format_event(event: Any, labels: dict[str | None, str]) -> list[object]:
         # One cell, because Excel would read a unit number such as 1-2 as a date.
         escape_formula(event.unit__building and format_unit_label(event.unit__building, event.unit__number)),
         labels[event.direction],
-        labels[event.reason or "ok"],
+        # An exit needs no valid pass: every single-entry visitor leaves on one that is already used.
+        "" if event.direction == Direction.OUT else labels[event.reason or "ok"],
         labels[event.method],
         escape_formula(event.manual_reason),
         escape_formula(event.guard_name),

@@ -1,13 +1,26 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models import Case, F, OuterRef, Q, QuerySet, Subquery, When
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
+from geeran.accounts.models import UserStatus
 from geeran.common.compound_time import get_day_start
 from geeran.common.search import SearchKey, filter_by_search
-from geeran.gate.models import Direction, GateEvent, GatePass, PassKind, ScanResult
+from geeran.gate.models import Direction, GateEvent, GatePass, PassKind, PassStatus, ScanResult
+
+# A page cursor holds one value, so current permits sort first by a creation time that is shifted this far ahead.
+CURRENT_PERMIT_SORT_OFFSET = timedelta(days=36_500)
+
+
+def order_current_first(permits: QuerySet[GatePass]) -> QuerySet[GatePass]:
+    """Permits that are active or whose holder is inside come before the others. Each group is newest first."""
+    is_active = Q(status=PassStatus.ACTIVE, valid_to__gt=timezone.now(), issuer__status=UserStatus.APPROVED)
+    sort_key = Case(
+        When(is_active | Q(is_inside=True), then=F("created_at") + CURRENT_PERMIT_SORT_OFFSET), default=F("created_at")
+    )
+    return permits.annotate(sort_key=sort_key).order_by("-sort_key")
 
 
 def filter_gate_events(
@@ -18,6 +31,7 @@ def filter_gate_events(
     date_to: date | None = None,
     unit_id: UUID | None = None,
     guard_id: UUID | None = None,
+    direction: Direction | None = None,
     result: ScanResult | None = None,
 ) -> QuerySet[GateEvent]:
     """Return the matching events, newest first. Both dates are compound days, and both are included."""
@@ -30,6 +44,8 @@ def filter_gate_events(
         events = events.filter(unit_id=unit_id)
     if guard_id:
         events = events.filter(guard_id=guard_id)
+    if direction:
+        events = events.filter(direction=direction)
     if result == ScanResult.OK:
         events = events.filter(reason=None)
     if result == ScanResult.DENIED:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 
 from geeran.accounts.models import Role, User, UserStatus
 from geeran.rentals.models import ListingStatus, RentalListing
@@ -22,6 +22,12 @@ def list_readable_listings(user: User) -> QuerySet[RentalListing]:
         return RentalListing.objects.all()
     is_public = Q(status=ListingStatus.LIVE, owner__status=UserStatus.APPROVED)
     return RentalListing.objects.filter(is_public | Q(id__in=list_own_listings(user).values("id")))
+
+
+def annotate_live_listing_id(listings: QuerySet[RentalListing]) -> QuerySet[RentalListing]:
+    """Add the ID of the unit's other listing that is live, which keeps this one from going live."""
+    live_listings = RentalListing.objects.filter(unit=OuterRef("unit"), status=ListingStatus.LIVE)
+    return listings.annotate(live_listing_id=Subquery(live_listings.exclude(id=OuterRef("id")).values("id")))
 
 
 def can_read_photo(*, user: User, photo_key: UUID) -> bool:

@@ -32,6 +32,12 @@ class ListingSerializer(Serializer):
     rejectionReason = serializers.CharField(source="rejection_reason")
     version = serializers.IntegerField()
     createdAt = fields.InstantField(source="created_at")
+    liveListingId = serializers.UUIDField(
+        source="live_listing_id",
+        required=False,
+        allow_null=True,
+        help_text="Another listing of the unit that is live. Only routes with a listing's ID look it up.",
+    )
 
 
 class ListingDetailsSerializer(Serializer):
@@ -62,7 +68,11 @@ class ListingQuerySerializer(Serializer):
     ownerId = serializers.UUIDField(
         source="owner_id", required=False, help_text="The caller's own ID lists all listings of the caller's units."
     )
-    status = serializers.ChoiceField(ListingStatus.choices, required=False, help_text="Staff only; live by default.")
+    status = serializers.ChoiceField(
+        ListingStatus.choices,
+        required=False,
+        help_text="For staff, live by default. Also filters the caller's own listings.",
+    )
     bedrooms = BedroomsField(required=False)
     minBedrooms = BedroomsField(source="bedrooms__gte", required=False)
     period = serializers.ChoiceField(RentalPeriod.choices, required=False, help_text="With a price, month by default.")

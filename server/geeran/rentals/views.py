@@ -26,7 +26,8 @@ class ListingViewSet(ApiViewSet[RentalListing]):
     }
 
     def get_queryset(self) -> QuerySet[RentalListing]:
-        return selectors.list_readable_listings(self.user).select_related("unit", "owner")
+        listings = selectors.list_readable_listings(self.user).select_related("unit", "owner")
+        return selectors.annotate_live_listing_id(listings)
 
     def get_own_listing_id(self) -> UUID:
         return get_object_or_404(selectors.list_own_listings(self.user), id=self.kwargs["pk"]).id

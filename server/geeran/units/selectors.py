@@ -2,7 +2,8 @@ from typing import TypeVar
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Exists, F, Model, OuterRef, QuerySet
+from django.db.models import Exists, F, Model, OuterRef, QuerySet, Subquery
+from django.db.models.functions import JSONObject
 
 from geeran.accounts.models import User
 from geeran.common.errors import RefusalError
@@ -38,8 +39,10 @@ def list_registrations_for_review() -> QuerySet[Registration]:
     """Registrations with what the compound's records say about the claimed unit. For staff only."""
     units = Unit.objects.filter(building=OuterRef("building"), number=OuterRef("unit_number"))
     ownerships = Ownership.objects.filter(unit__building=OuterRef("building"), unit__number=OuterRef("unit_number"))
+    unit_fields = JSONObject(id="id", contact_name="contact_name", contact_phone="contact_phone")
     return Registration.objects.select_related("user").annotate(
         is_unit_on_record=Exists(units),
+        unit=Subquery(units.values(json=unit_fields)),
         is_phone_matching=Exists(units.filter(contact_phone=OuterRef("user__phone")).exclude(contact_phone="")),
         owner_names=ArraySubquery(ownerships.order_by("created_at").values("user__full_name")),
     )

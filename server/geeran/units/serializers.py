@@ -16,6 +16,12 @@ class UnitQuerySerializer(Serializer):
     unitId = serializers.UUIDField(source="unit_id", required=False)
 
 
+class ClaimedUnitSerializer(Serializer):
+    id = serializers.UUIDField()
+    contactName = serializers.CharField(source="contact_name")
+    contactPhone = serializers.CharField(source="contact_phone")
+
+
 class RegistrationSerializer(Serializer):
     id = serializers.UUIDField()
     fullName = serializers.CharField(source="user.full_name")
@@ -28,6 +34,9 @@ class RegistrationSerializer(Serializer):
     createdAt = fields.InstantField(source="created_at")
     isUnitOnRecord = serializers.BooleanField(source="is_unit_on_record", required=False, help_text="Staff only.")
     isPhoneMatching = serializers.BooleanField(source="is_phone_matching", required=False, help_text="Staff only.")
+    unit = ClaimedUnitSerializer(
+        required=False, allow_null=True, help_text="Null unless the caller is staff and the unit is on record."
+    )
     ownerNames = serializers.ListField(
         source="owner_names", child=serializers.CharField(), required=False, help_text="Staff only."
     )

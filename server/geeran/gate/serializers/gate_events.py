@@ -5,7 +5,7 @@ from rest_framework import serializers
 from geeran.common import fields
 from geeran.common.errors import RefusalError
 from geeran.common.serializers import SearchQuerySerializer, Serializer
-from geeran.gate.models import PassStatus, ScanResult
+from geeran.gate.models import Direction, PassStatus, ScanResult
 from geeran.gate.reasons import GateReason
 from geeran.gate.serializers.scans import GateEventSerializer
 
@@ -38,6 +38,7 @@ class GateLogQuerySerializer(SearchQuerySerializer):
     dateTo = fields.DateField(source="date_to", required=False)
     unitId = serializers.UUIDField(source="unit_id", required=False)
     guardId = serializers.UUIDField(source="guard_id", required=False)
+    direction = serializers.ChoiceField(Direction.choices, required=False)
     result = serializers.ChoiceField(ScanResult.choices, required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

@@ -34,6 +34,9 @@ class ScanSerializer(GateEventSerializer):
     validTo = fields.InstantField(source="gate_pass.valid_to", allow_null=True)
     multiEntry = serializers.BooleanField(source="gate_pass.multi_entry", allow_null=True)
     lastEntryAt = fields.InstantField(source="gate_pass.last_entry_at", allow_null=True)
+    isInside = serializers.BooleanField(
+        source="gate_pass.is_inside", allow_null=True, help_text="True for a visitor or tenant who awaits an exit."
+    )
     canRecordEntry = serializers.BooleanField(source="can_record_entry")
     canRecordExit = serializers.BooleanField(source="can_record_exit")
 

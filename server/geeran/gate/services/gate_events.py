@@ -20,13 +20,20 @@ from geeran.units.selectors import list_owner_ids
 MANUAL_VISIT_TIMEOUT = timedelta(hours=24)
 
 
+def get_unit_by_address(*, building: str, unit_number: str) -> Unit:
+    building_units = Unit.objects.filter(building=building)
+    if unit := building_units.filter(number=unit_number).first():
+        return unit
+    if building_units.exists():
+        raise RefusalError(UnitReason.UNKNOWN_UNIT, field="unitNumber")
+    raise RefusalError(UnitReason.UNKNOWN_BUILDING, field="building")
+
+
 @transaction.atomic
 def create_manual_entry(
     *, guard: User, holder_name: str, building: str, unit_number: str, manual_reason: str
 ) -> GateEvent:
-    unit = Unit.objects.filter(building=building, number=unit_number).first()
-    if unit is None:
-        raise RefusalError(UnitReason.UNKNOWN_UNIT, field="unitNumber")
+    unit = get_unit_by_address(building=building, unit_number=unit_number)
     event = GateEvent.objects.create(
         guard=guard,
         guard_name=guard.full_name,

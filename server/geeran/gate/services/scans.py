@@ -154,12 +154,21 @@ def record_entry(event: GateEvent, gate_pass: GatePass) -> None:
     event.save(update_fields=["reason", "direction"])
 
 
+def clear_inside_flag(event: GateEvent, gate_pass: GatePass) -> None:
+    passes = GatePass.objects.filter(id=gate_pass.id)
+    if gate_pass.kind == PassKind.TENANT:
+        # reissue_pass copies last_entry_at, so this matches the old and the new pass of a tenant who is inside.
+        passes = GatePass.objects.filter(
+            unit=event.unit, kind=PassKind.TENANT, last_entry_at__in=passes.values("last_entry_at")
+        )
+    passes.update(is_inside=False)
+
+
 def record_exit(event: GateEvent, gate_pass: GatePass) -> None:
     if event.can_record_exit:
         event.direction = Direction.OUT
         event.save(update_fields=["direction"])
-        gate_pass.is_inside = False
-        gate_pass.save(update_fields=["is_inside"])
+        clear_inside_flag(event, gate_pass)
 
 
 def record_direction(*, guard: User, event_id: UUID | str, direction: Direction) -> GateEvent:

@@ -74,6 +74,15 @@ def test_each_filter_narrows_the_log(staff_client, guard, parameter):
     assert list_names(staff_client, **{parameter: query[parameter]}) == ["أحمد"]
 
 
+@pytest.mark.parametrize(("direction", "expected_name"), [("in", "Karim Fathy"), ("out", "Salma Nour")])
+def test_direction_lists_only_entries_or_exits(staff_client, guard, direction, expected_name):
+    create_event(guard, "Karim Fathy", direction="in")
+    create_event(guard, "Salma Nour", direction="out", reason="already_used")
+    create_event(guard, "Hossam Badr")
+
+    assert list_names(staff_client, direction=direction) == [expected_name]
+
+
 def test_exit_on_a_used_permit_is_not_listed_as_denied(staff_client, guard_client, permit):
     scan_and_record(guard_client, permit)
     scan_and_record(guard_client, permit, "out")
@@ -136,6 +145,29 @@ def test_export_applies_the_filters(staff_client, guard):
     create_event(guard, "Salma Nour", reason="expired")
 
     assert [row["Name"] for row in read_rows(export_log(staff_client, result="ok"))] == ["Karim Fathy"]
+
+
+def test_export_names_a_denial_only_where_no_exit_was_recorded(staff_client, guard):
+    create_event(guard, "Karim Fathy", reason="already_used", direction="out")
+    create_event(guard, "Salma Nour", reason="already_used")
+
+    results = {row["Name"]: row["Result"] for row in read_rows(export_log(staff_client))}
+
+    assert results == {"Karim Fathy": "", "Salma Nour": "Already used"}
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ({}, "gate-log.csv"),
+        ({"dateFrom": "2027-01-05", "dateTo": "2027-01-05"}, "gate-log_2027-01-05.csv"),
+        ({"dateFrom": "2027-01-05", "dateTo": "2027-01-09"}, "gate-log_2027-01-05_2027-01-09.csv"),
+    ],
+)
+def test_export_is_named_after_its_dates(staff_client, query, expected_name):
+    response = staff_client.get("/gate-events/export", query)
+
+    assert response["Content-Disposition"] == f'attachment; filename="{expected_name}"'
 
 
 def test_export_is_in_the_language_of_the_caller(staff_client, guard):

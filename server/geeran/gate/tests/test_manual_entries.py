@@ -44,8 +44,11 @@ def test_manual_entry_notifies_every_owner_of_the_unit(guard_client, owner, unit
     }
 
 
-def test_manual_entry_needs_a_unit_on_record(guard_client, unit):
-    assert get_refusal(send_manual_entry(guard_client, unit, building="Z9")) == (422, "unknown_unit")
+@pytest.mark.parametrize(("field", "expected_code"), [("building", "unknown_building"), ("unitNumber", "unknown_unit")])
+def test_unknown_address_is_refused_on_the_field_at_fault(guard_client, unit, field, expected_code):
+    response = send_manual_entry(guard_client, unit, **{field: "Z9"})
+
+    assert (response.status_code, response.json()["fields"]) == (422, {field: expected_code})
 
 
 def test_staff_see_permits_and_manual_entries_inside(staff_client, guard_client, permit, entry):

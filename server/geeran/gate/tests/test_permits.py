@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from geeran.gate.models import GatePass
-from geeran.gate.tests.support import build_permit_body, create_permit, scan_and_record
+from geeran.gate.tests.support import build_permit_body, create_permit, format_instant, scan_and_record
 from geeran.units.tests.factories import create_owner
 from tests.support import count_statements, create_client, get_refusal, get_results
 
@@ -68,6 +68,30 @@ def test_permit_lists_its_entries_and_exits(owner_client, guard_client, permit):
     movements = get_results(owner_client.get(f"/passes/{permit['id']}/movements"))
 
     assert [movement["direction"] for movement in movements] == ["out", "in"]
+
+
+def test_active_and_inside_permits_are_listed_first(owner_client, guard_client, unit, time_machine):
+    permits = {
+        name: create_permit(owner_client, unit, holderName=name) for name in ["Active", "Inside", "Left", "Revoked"]
+    }
+    create_permit(owner_client, unit, holderName="Expired", validTo=format_instant(hours=1))
+    for name, direction in [("Inside", "in"), ("Left", "in"), ("Left", "out")]:
+        scan_and_record(guard_client, permits[name], direction)
+    owner_client.post(f"/passes/{permits['Revoked']['id']}/revoke")
+    time_machine.move_to(timedelta(hours=2))
+
+    names = [permit["holderName"] for permit in get_results(owner_client.get("/passes"))]
+
+    assert names == ["Inside", "Active", "Expired", "Revoked", "Left"]
+
+
+def test_second_page_continues_from_current_to_earlier_permits(owner_client, unit):
+    permit_ids = [create_permit(owner_client, unit)["id"] for _ in range(22)]
+    owner_client.post(f"/passes/{permit_ids[-1]}/revoke")
+
+    second_page = owner_client.get(owner_client.get("/passes").json()["next"])
+
+    assert [permit["id"] for permit in get_results(second_page)] == [permit_ids[0], permit_ids[-1]]
 
 
 def test_co_owner_sees_the_permit(unit, permit):

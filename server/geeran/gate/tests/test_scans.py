@@ -43,6 +43,16 @@ def test_multiple_entry_permit_stays_valid(owner_client, guard_client, unit):
     assert scan_pass(guard_client, permit)["result"] == "ok"
 
 
+@pytest.mark.parametrize("multi_entry", [False, True])
+@pytest.mark.parametrize(("directions", "expected"), [([], False), (["in"], True), (["in", "out"], False)])
+def test_scan_says_whether_the_holder_is_inside(owner_client, guard_client, unit, multi_entry, directions, expected):
+    permit = create_permit(owner_client, unit, multiEntry=multi_entry)
+    for direction in directions:
+        scan_and_record(guard_client, permit, direction)
+
+    assert scan_pass(guard_client, permit)["isInside"] is expected
+
+
 def test_revocation_comes_before_use_and_expiry(owner_client, guard_client, permit, time_machine):
     scan_and_record(guard_client, permit)
     owner_client.post(f"/passes/{permit['id']}/revoke")

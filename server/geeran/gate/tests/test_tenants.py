@@ -1,6 +1,13 @@
 import pytest
 
-from geeran.gate.tests.support import build_tenant_body, create_tenant, format_date, scan_and_record, scan_pass
+from geeran.gate.tests.support import (
+    build_tenant_body,
+    create_tenant,
+    format_date,
+    record_scan,
+    scan_and_record,
+    scan_pass,
+)
 from geeran.units.tests.factories import create_owner
 from tests.support import count_statements, create_client, get_refusal, get_results
 
@@ -58,6 +65,33 @@ def test_tenant_inside_can_leave_on_the_earlier_code(owner_client, guard_client,
     owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)})
 
     assert scan_and_record(guard_client, tenant["gatePass"], "out").json()["direction"] == "out"
+
+
+@pytest.mark.parametrize("exit_pass", ["old", "new"])
+def test_exit_on_either_code_applies_to_both(owner_client, guard_client, tenant, exit_pass):
+    scan_and_record(guard_client, tenant["gatePass"])
+    updated_tenant = owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)}).json()
+    passes = {"old": tenant["gatePass"], "new": updated_tenant["gatePass"]}
+
+    scan_and_record(guard_client, passes[exit_pass], "out")
+
+    assert [scan_pass(guard_client, gate_pass)["isInside"] for gate_pass in passes.values()] == [False, False]
+
+
+def test_exit_leaves_another_tenant_of_the_unit_inside(owner_client, guard_client, unit, tenant):
+    other_tenant = create_tenant(owner_client, unit)
+    scan_and_record(guard_client, other_tenant["gatePass"])
+    scan_and_record(guard_client, tenant["gatePass"])
+
+    scan_and_record(guard_client, tenant["gatePass"], "out")
+
+    assert scan_pass(guard_client, other_tenant["gatePass"])["isInside"] is True
+
+
+def test_exit_takes_four_statements(guard_client, tenant):
+    scan = scan_pass(guard_client, tenant["gatePass"])
+
+    assert count_statements(lambda: record_scan(guard_client, scan, "out")) == 4
 
 
 def test_new_lease_dates_do_not_undo_a_revocation_by_staff(owner_client, guard_client, staff_client, tenant):

@@ -11,7 +11,7 @@ from geeran.accounts.permissions import GUARDS, STAFF
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.common.compound_time import get_compound_today, get_day_start
 from geeran.common.serializers import Serializer
-from geeran.gate.export import stream_gate_log
+from geeran.gate.export import build_file_name, stream_gate_log
 from geeran.gate.models import GateEvent, ScanMethod
 from geeran.gate.selectors import filter_gate_events, filter_visitors_inside
 from geeran.gate.serializers.gate_events import (
@@ -44,13 +44,11 @@ class GateEventViewSet(ApiViewSet[GateEvent]):
     def get_serializer_class(self) -> type[Serializer]:
         return GateLogEntrySerializer if self.user.role == Role.STAFF else GuardLogEntrySerializer
 
-    def list_filtered_events(self) -> QuerySet[GateEvent]:
-        return filter_gate_events(self.get_queryset(), **self.validate_query(GateLogQuerySerializer))
-
     @extend_schema(parameters=[GateLogQuerySerializer])
     def list(self, request: Request) -> Response:
         """Events of every gate, newest first. A guard sees only today's. `search` matches the holder's name."""
-        return self.build_page_response(self.list_filtered_events())
+        query = self.validate_query(GateLogQuerySerializer)
+        return self.build_page_response(filter_gate_events(self.get_queryset(), **query))
 
     @extend_schema(request=CreateManualEntrySerializer, responses={201: GateLogEntrySerializer})
     def create(self, request: Request) -> Response:
@@ -62,10 +60,12 @@ class GateEventViewSet(ApiViewSet[GateEvent]):
     @action(detail=False)
     def export(self, request: Request) -> StreamingHttpResponse:
         """The filtered log as CSV, in the caller's language."""
+        query = self.validate_query(GateLogQuerySerializer)
+        file_name = build_file_name(date_from=query.get("date_from"), date_to=query.get("date_to"))
         return StreamingHttpResponse(
-            stream_gate_log(self.list_filtered_events(), language=Language(self.user.language)),
+            stream_gate_log(filter_gate_events(self.get_queryset(), **query), language=Language(self.user.language)),
             content_type="text/csv; charset=utf-8",
-            headers={"Content-Disposition": 'attachment; filename="gate-log.csv"', "Cache-Control": "no-store"},
+            headers={"Content-Disposition": f'attachment; filename="{file_name}"', "Cache-Control": "no-store"},
         )
 
     @extend_schema(responses=GateLogEntrySerializer(many=True))

@@ -8,6 +8,7 @@ from geeran.accounts.permissions import OWNERS
 from geeran.accounts.viewsets import ApiViewSet
 from geeran.gate.models import GatePass, PassKind
 from geeran.gate.payloads import PASS_ID_LENGTH
+from geeran.gate.selectors import order_current_first
 from geeran.gate.serializers.passes import (
     CreatePermitSerializer,
     GatePassSerializer,
@@ -33,9 +34,9 @@ class PassViewSet(ApiViewSet[GatePass]):
 
     @extend_schema(parameters=[UnitQuerySerializer])
     def list(self, request: Request) -> Response:
-        """Visitor permits, newest first. Tenant passes come with their tenants."""
+        """Visitor permits, active or inside first, then newest first. Tenant passes come with their tenants."""
         permits = self.get_queryset().filter(kind=PassKind.VISITOR, **self.validate_query(UnitQuerySerializer))
-        return self.build_page_response(permits.order_by("-created_at"))
+        return self.build_page_response(order_current_first(permits))
 
     @extend_schema(request=CreatePermitSerializer, responses={201: GatePassSerializer})
     def create(self, request: Request) -> Response:

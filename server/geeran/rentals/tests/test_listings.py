@@ -70,6 +70,15 @@ def test_second_live_listing_is_refused_on_approval(staff_client, create_own_lis
     assert not Notification.objects.exists()
 
 
+def test_listing_names_the_other_live_listing_of_its_unit(staff_client, create_own_listing):
+    live_listing = create_own_listing()
+    listings = [live_listing, create_own_listing(status="pending"), ListingFactory(status="pending")]
+
+    live_ids = [staff_client.get(f"/listings/{listing.id}").json()["liveListingId"] for listing in listings]
+
+    assert live_ids == [None, str(live_listing.id), None]
+
+
 def test_second_live_listing_is_refused_on_resuming(owner_client, create_own_listing):
     create_own_listing()
 

@@ -43,6 +43,18 @@ def test_applicant_learns_nothing_about_the_unit(applicant_client, unit):
     assert not {"ownerNames", "isUnitOnRecord", "isPhoneMatching"} & registration.keys()
 
 
+def test_applicant_never_receives_the_contact_on_record(applicant_client):
+    UnitFactory(building="B7", number="12", contact_name="Hany Lotfy", contact_phone="+201005550105")
+
+    registrations = [
+        register(applicant_client).json(),
+        *get_results(applicant_client.get("/registrations")),
+        applicant_client.get("/me").json()["latestRegistration"],
+    ]
+
+    assert [registration["unit"] for registration in registrations] == [None, None, None]
+
+
 def test_approval_creates_the_unit_and_opens_the_account(applicant_client, staff_client):
     approve(staff_client, register(applicant_client))
 
@@ -144,6 +156,15 @@ def test_staff_see_the_current_owners(staff_client, owner, unit):
     RegistrationFactory(building=unit.building, unit_number=unit.number)
 
     assert get_results(staff_client.get("/registrations"))[0]["ownerNames"] == [owner.full_name]
+
+
+def test_staff_see_the_unit_with_its_contact_on_record(applicant_client, staff_client):
+    unit = UnitFactory(building="B7", number="12", contact_name="Hany Lotfy", contact_phone="+201005550105")
+    register(applicant_client)
+
+    [registration] = get_results(staff_client.get("/registrations"))
+
+    assert registration["unit"] == {"id": str(unit.id), "contactName": "Hany Lotfy", "contactPhone": "+201005550105"}
 
 
 @pytest.mark.parametrize(
