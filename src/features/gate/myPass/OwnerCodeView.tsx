@@ -61,6 +61,9 @@ function MissingCode({ query, size }: { query: QueryStatus; size: number }) {
           <AppText tone="neutral" isCentered>
             {query.isPaused ? t('gate.myPass.unavailable') : getErrorMessage(query.error)}
           </AppText>
+          <AppText variant="row" isCentered>
+            {t('gate.myPass.askGuard')}
+          </AppText>
         </>
       ) : (
         <ActivityIndicator size="large" aria-label={t('common.loading')} />

@@ -51,3 +51,13 @@ test('an expired code is not shown offline', async () => {
   expect(screen.queryByLabelText('QR code')).not.toBeOnTheScreen();
   expect(screen.getByText('Your pass needs a connection to get a new code.')).toBeOnTheScreen();
 });
+
+test('without a code the owner is told to ask for a manual entry', async () => {
+  const app = await openMyPass();
+  await app.setOnline(false);
+
+  await advanceTime(92_000);
+
+  expect(screen.getByText('At the gate, ask the guard for a manual entry.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Hold the code up/)).not.toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
@@ -17,9 +18,20 @@ import { useCreatePermitMutation, usePassQuery } from '@/hooks/queries/passes';
 import { useCompoundNow } from '@/hooks/useClock';
 import { type SubmitForm, useSubmitForm } from '@/hooks/useSubmitForm';
 import { t } from '@/i18n';
+import { selectUnit } from '@/redux/slices/session';
+import { useAppDispatch } from '@/redux/store';
 import { fullNameSchema } from '@/utils/fieldSchemas';
 
-import { getPresetWindow, MAX_LEAD_DAYS, WINDOW_PRESETS, type WindowPreset } from './permitWindows';
+import { formatAbsolutePermitEnd, isMidnight } from '../passTimes';
+
+import {
+  findPreset,
+  getMovedEnd,
+  getPresetWindow,
+  MAX_LEAD_DAYS,
+  WINDOW_PRESETS,
+  type WindowPreset,
+} from './permitWindows';
 
 const RELATIONS = ['guest', 'relative'] as const;
 const MAX_PARTY_SIZE = 10;
@@ -36,12 +48,26 @@ const permitSchema = z.object({
 
 function WindowFields({ form }: { form: SubmitForm<z.infer<typeof permitSchema>> }) {
   const now = useCompoundNow();
-  const validTo = useWatch({ control: form.control, name: 'validTo' });
+  // A preset starts at the time it was applied, and stays selected while the clock advances.
+  const [presetTime, setPresetTime] = useState(now);
+  const [validFrom, validTo] = useWatch({ control: form.control, name: ['validFrom', 'validTo'] });
   const today = now.startOf('day');
+  const endHint = isMidnight(validTo) ? 'gate.permits.midnightHint' : 'gate.permits.windowHint';
+  const previousStart = useRef(validFrom);
+
+  useEffect(() => {
+    if (validFrom === previousStart.current) return;
+    const movedEnd = getMovedEnd({ validFrom: previousStart.current, validTo }, validFrom);
+    previousStart.current = validFrom;
+    form.setValue('validTo', movedEnd, { shouldValidate: true });
+  }, [form, validFrom, validTo]);
 
   function applyPreset(preset: WindowPreset | undefined) {
     if (!preset) return;
     const window = getPresetWindow(preset, now);
+    setPresetTime(now);
+    // A preset has its own end, which must not move.
+    previousStart.current = window.validFrom;
     form.setValue('validFrom', window.validFrom, { shouldValidate: true });
     form.setValue('validTo', window.validTo, { shouldValidate: true });
   }
@@ -53,7 +79,7 @@ function WindowFields({ form }: { form: SubmitForm<z.infer<typeof permitSchema>>
           isWrapping
           accessibilityLabel={t('gate.permits.when')}
           options={WINDOW_PRESETS.map((value) => ({ value, label: t(`gate.permits.presets.${value}`) }))}
-          value={WINDOW_PRESETS.find((preset) => getPresetWindow(preset, now).validTo === validTo)}
+          value={findPreset({ validFrom, validTo }, presetTime)}
           onChange={applyPreset}
         />
       </FieldFrame>
@@ -68,7 +94,7 @@ function WindowFields({ form }: { form: SubmitForm<z.infer<typeof permitSchema>>
         control={form.control}
         name="validTo"
         label={t('gate.until')}
-        hint={t('gate.permits.windowHint')}
+        hint={t(endHint, { end: formatAbsolutePermitEnd(validTo) })}
         minimum={today}
       />
     </>
@@ -77,6 +103,7 @@ function WindowFields({ form }: { form: SubmitForm<z.infer<typeof permitSchema>>
 
 function PermitForm({ unitId, earlierPermit }: { unitId: string; earlierPermit?: GatePass }) {
   const now = useCompoundNow();
+  const dispatch = useAppDispatch();
   const createPermit = useCreatePermitMutation();
   const form = useSubmitForm({
     schema: permitSchema,
@@ -90,6 +117,8 @@ function PermitForm({ unitId, earlierPermit }: { unitId: string; earlierPermit?:
     },
     async onSubmit(submission) {
       const permit = await createPermit.mutateAsync(submission);
+      // The Gate tab lists the permits of the selected unit.
+      dispatch(selectUnit(permit.unitId));
       router.replace(`/permits/${permit.id}`);
     },
   });

@@ -5,10 +5,11 @@ import type { EmptyStateProps } from '@/components/EmptyState/EmptyState';
 import { CardRow } from '@/components/ListRow/ListRow';
 import { useCompoundNow } from '@/hooks/useClock';
 import { t } from '@/i18n';
-import { formatDayAndTime, formatWindow } from '@/utils/compoundTime';
+import { formatDayAndTime } from '@/utils/compoundTime';
 import { joinDetails } from '@/utils/text';
 
 import { PassStatusChip, usePassStatus } from '../PassStatusChip';
+import { formatPermitWindow } from '../passTimes';
 
 export function getNoPermitsState(): EmptyStateProps {
   return {
@@ -26,7 +27,7 @@ export function PermitRow({ permit }: { permit: GatePass }) {
     status === 'used' && permit.lastEntryAt
       ? t('gate.permits.entered', { time: formatDayAndTime(permit.lastEntryAt, now) })
       : joinDetails(
-          formatWindow(permit.validFrom, permit.validTo, now),
+          formatPermitWindow(permit.validFrom, permit.validTo, now),
           t('common.people', { count: permit.partySize }),
         );
 

@@ -6,6 +6,7 @@ import type { GatePass } from '@/api/services/passes';
 import { Button } from '@/components/Button/Button';
 import { ConfirmedAction } from '@/components/ConfirmedAction/ConfirmedAction';
 import { layoutStyles, Row } from '@/components/Layout/Layout';
+import { CardRow } from '@/components/ListRow/ListRow';
 import { Note } from '@/components/Note/Note';
 import { RecordLoader } from '@/components/Screen/RecordLoader';
 import { Screen } from '@/components/Screen/Screen';
@@ -17,6 +18,7 @@ import { getFirstName, isolateName } from '@/utils/text';
 
 import { PassCard } from '../PassCard';
 import { PassStatusChip, usePassStatus } from '../PassStatusChip';
+import { formatAbsolutePermitEnd } from '../passTimes';
 import { useSharePass } from '../useSharePass';
 
 import { Movements } from './Movements';
@@ -50,21 +52,18 @@ function PermitContent({ permit }: { permit: GatePass }) {
   const people = t('common.people', { count: permit.partySize });
   const details = {
     from: formatAbsoluteTime(permit.validFrom),
-    until: formatAbsoluteTime(permit.validTo),
+    until: formatAbsolutePermitEnd(permit.validTo),
     admits: t(permit.multiEntry ? 'gate.permits.admitsRepeatedly' : 'gate.permits.admitsOnce', { people }),
   };
   const { cardRef, sharePass } = useSharePass(permit, details);
+  const repeatPermit = () => router.push(`/permits/${permit.id}/repeat`);
   const footer = isActive ? (
     <Row>
       <RevokeButton permit={permit} />
       <Button icon="share-social" label={t('common.share')} onPress={sharePass} style={layoutStyles.flexible} />
     </Row>
   ) : (
-    <Button
-      icon="repeat"
-      label={t('gate.permits.repeat')}
-      onPress={() => router.push(`/permits/${permit.id}/repeat`)}
-    />
+    <Button icon="repeat" label={t('gate.permits.repeat')} onPress={repeatPermit} />
   );
 
   return (
@@ -81,6 +80,7 @@ function PermitContent({ permit }: { permit: GatePass }) {
           text={t('gate.permits.arrivalNote', { name: isolateName(getFirstName(permit.holderName)) })}
         />
       )}
+      {isActive && <CardRow icon="repeat" title={t('gate.permits.repeat')} onPress={repeatPermit} />}
       <Movements passId={permit.id} />
     </Screen>
   );

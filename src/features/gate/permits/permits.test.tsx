@@ -1,5 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
+import { parseWallTime } from '@/utils/compoundTime';
+
 import { SAMPLE_UNIT, SECOND_UNIT } from '../../../../dev/api/resources/account';
 import { buildPermit } from '../../../../dev/api/resources/gate';
 import {
@@ -33,7 +35,7 @@ test('a permit for tonight reaches the share sheet in three taps and a name', as
 
   expect(services.sharing.shareViewImage).toHaveBeenCalledWith(
     expect.anything(),
-    expect.stringContaining('Valid Sun 10 Jan, 18:00 – Mon 11 Jan, 00:00'),
+    expect.stringContaining('Valid Sun 10 Jan, 18:00 – Sun 10 Jan, midnight'),
   );
 });
 
@@ -78,6 +80,65 @@ test('an owner of two units chooses the unit', async () => {
   expect(api.gate.permits[0].unitId).toBe(SECOND_UNIT.id);
 });
 
+test('the Gate tab shows a permit that was just made for the other unit', async () => {
+  await createTestApp({ units: [SAMPLE_UNIT, SECOND_UNIT] }).open('/gate');
+  await pressButton('New permit');
+  await typeText('Visitor’s name', 'Karim Fathy');
+  await chooseOption(SECOND_UNIT.label);
+  await pressButton('Create permit');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /Karim Fathy/ })).toBeOnTheScreen();
+});
+
+test("the Gate tab's unit pill switches to the other unit's permits", async () => {
+  const app = createTestApp({ units: [SAMPLE_UNIT, SECOND_UNIT] });
+  app.api.gate.permits.push(buildPermit({ unitId: SECOND_UNIT.id }));
+  await app.open('/gate');
+
+  await pressButton(/Switch unit/);
+  await chooseOption(SECOND_UNIT.label);
+
+  expect(await screen.findByText('Karim Fathy')).toBeOnTheScreen();
+});
+
+test('a heading separates earlier permits from those that are active or inside', async () => {
+  const app = createTestApp();
+  app.api.gate.permits.push(
+    buildPermit({ status: 'used', isInside: true }),
+    buildPermit(),
+    buildPermit({ status: 'revoked' }),
+    buildPermit({ status: 'used' }),
+  );
+  await app.open('/gate');
+
+  const labels = await screen.findAllByText(/^(Inside|Active|Earlier|Revoked|Used)$/);
+
+  expect(labels.map(({ props }) => props.children)).toEqual(['Inside', 'Active', 'Earlier', 'Revoked', 'Used']);
+});
+
+test('moving the start to a later day moves the end and clears the preset', async () => {
+  await fillPermitForm();
+
+  await pressButton(/^From: date/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'pick', parseWallTime('2027-01-14'));
+  await advanceTime(50);
+
+  expect(screen.getByText(/^Ends Thu 14 Jan, midnight/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Today' })).not.toBeChecked();
+});
+
+test('a chosen preset stays selected while the clock advances', async () => {
+  await fillPermitForm();
+  await chooseOption('Tomorrow');
+  await chooseOption('3 days');
+
+  await advanceTime(16 * 60_000);
+
+  expect(screen.getByRole('radio', { name: '3 days' })).toBeChecked();
+});
+
 test('leaving a filled form asks first', async () => {
   await fillPermitForm();
 
@@ -95,13 +156,16 @@ test('revoking needs a confirmation and then shows Revoked', async () => {
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });
 
-test('Invite again starts from the earlier visitor', async () => {
-  await openPermit(buildPermit({ status: 'used' }));
+test.each(['active', 'used'] as const)(
+  'Invite again starts from the visitor of a permit that is %s',
+  async (status) => {
+    await openPermit(buildPermit({ status }));
 
-  await pressButton('Invite again');
+    await pressButton('Invite again');
 
-  expect(await screen.findByLabelText('Visitor’s name')).toHaveDisplayValue('Karim Fathy');
-});
+    expect(await screen.findByLabelText('Visitor’s name')).toHaveDisplayValue('Karim Fathy');
+  },
+);
 
 test('a cached permit reads Expired once its window has passed', async () => {
   await openPermit(buildPermit({ validTo: '2027-01-10T18:01:00+02:00' }));

@@ -12,6 +12,8 @@ import { useCreateTenantMutation, useTenantQuery, useUpdateTenantMutation } from
 import { useCompoundNow } from '@/hooks/useClock';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { t } from '@/i18n';
+import { selectUnit } from '@/redux/slices/session';
+import { useAppDispatch } from '@/redux/store';
 import { DATE_FORMAT } from '@/utils/compoundTime';
 import { fullNameSchema, phoneSchema } from '@/utils/fieldSchemas';
 import { goBack } from '@/utils/navigation';
@@ -26,6 +28,7 @@ const tenantSchema = z.object({
 
 function TenantForm({ unitId, tenant }: { unitId: string; tenant?: Tenant }) {
   const today = useCompoundNow().startOf('day');
+  const dispatch = useAppDispatch();
   const createTenant = useCreateTenantMutation();
   const updateTenant = useUpdateTenantMutation();
   const form = useSubmitForm({
@@ -44,6 +47,8 @@ function TenantForm({ unitId, tenant }: { unitId: string; tenant?: Tenant }) {
         goBack();
       } else {
         const newTenant = await createTenant.mutateAsync(submission);
+        // The Gate tab lists the tenants of the selected unit.
+        dispatch(selectUnit(newTenant.unitId));
         router.replace(`/tenants/${newTenant.id}`);
       }
     },

@@ -28,17 +28,26 @@ function TenantContent({ tenant }: { tenant: Tenant }) {
   const details = { from: formatDate(tenant.leaseStart), until: formatDate(tenant.leaseEnd) };
   const { cardRef, sharePass } = useSharePass(tenant.gatePass, details);
   const name = isolateName(tenant.name);
+  // This screen stays mounted below the editor, where new lease dates replace the pass.
+  const [sharedPassId, setSharedPassId] = useState(tenant.passId);
+  const isNewPass = isActive && tenant.passId !== sharedPassId;
+
+  function shareCurrentPass() {
+    sharePass();
+    setSharedPassId(tenant.passId);
+  }
 
   const footer = (
     <>
       {tenant.gatePass.status === 'revoked' && <Note icon="ban" tone="danger" text={t('gate.tenants.revokedNote')} />}
+      {isNewPass && <Note icon="alert-circle" tone="warning" text={t('gate.tenants.newPassNote', { name })} />}
       <Row>
         <Button variant="dangerOutline" label={t('gate.tenants.remove')} onPress={() => setIsConfirming(true)} />
         <Button
           icon="share-social"
-          label={t('common.share')}
+          label={t(isNewPass ? 'gate.tenants.shareNewPass' : 'common.share')}
           isDisabled={!isActive}
-          onPress={sharePass}
+          onPress={shareCurrentPass}
           style={layoutStyles.flexible}
         />
       </Row>

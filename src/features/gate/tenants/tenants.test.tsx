@@ -13,6 +13,13 @@ async function openTenant() {
   return app;
 }
 
+async function saveLeaseEnd(day: string) {
+  await pressButton('Edit tenant');
+  await pressButton(/^Lease end/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'pick', parseWallTime(day));
+  await pressButton('Save');
+}
+
 test('a new tenant gets a year by default', async () => {
   const app = createTestApp();
   await app.open('/tenants/new');
@@ -27,12 +34,20 @@ test('a new tenant gets a year by default', async () => {
 test('a new lease end shows on the pass', async () => {
   await openTenant();
 
-  await pressButton('Edit tenant');
-  await pressButton(/^Lease end/);
-  fireEvent(screen.getByTestId('date-time-picker'), 'pick', parseWallTime('2027-06-30'));
-  await pressButton('Save');
+  await saveLeaseEnd('2027-06-30');
 
   expect(await screen.findByText('30 Jun 2027')).toBeOnTheScreen();
+});
+
+test('new lease dates prompt the owner until the new pass is shared', async () => {
+  const { services } = await openTenant();
+  await saveLeaseEnd('2027-06-30');
+  expect(await screen.findByText(/The earlier pass no longer opens the gate/)).toBeOnTheScreen();
+
+  await pressButton('Share new pass');
+
+  expect(services.sharing.shareViewImage).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(/The earlier pass no longer opens the gate/)).not.toBeOnTheScreen();
 });
 
 test('a removed tenant leaves the list', async () => {

@@ -1,0 +1,1 @@
+export { formatLeaseEnd, formatLeaseWindow, formatPermitEnd, formatPermitWindow } from './passTimes';
