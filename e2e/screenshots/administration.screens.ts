@@ -122,6 +122,18 @@ captureStaffScreen('visitor-no-pass', {
 });
 
 captureScreen('guard-manual-entry', { login: 'guard', path: '/guard/manual-entry' });
+captureScreen('guard-manual-entry-refused', {
+  login: 'guard',
+  path: '/guard/manual-entry',
+  async prepare(page, { guard, account }) {
+    await getField(page, guard.manual.name).fill('Mahmoud Fawzy');
+    await getField(page, account.registration.building).fill('B99');
+    await getField(page, account.registration.unitNumber).fill('4');
+    await getField(page, guard.manual.reason).fill('Delivery');
+    await getButton(page, guard.recordEntry).click();
+    await getText(page, guard.errors.unknown_building).waitFor();
+  },
+});
 captureScreen('guard-manual-exit', { login: 'guard', path: '/guard/manual-exit' });
 captureScreen('guard-manual-exit-empty', {
   login: 'guard',

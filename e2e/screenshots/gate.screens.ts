@@ -11,13 +11,23 @@ const findPermitPath = (name: string) => async (token: string) => {
   return `/permits/${results.find((permit: { holderName: string }) => permit.holderName === name).id}`;
 };
 
-async function createOwnerWithRevokedTenant(): Promise<string> {
+async function createOwnerWithTenant(): Promise<{ token: string; passId: string }> {
   const { token, unitId } = await createOwner();
   const tenant = { name: 'Yasmin Raouf', phone: '01225550109', leaseStart: '2026-01-01', leaseEnd: '2099-12-30' };
   const { passId } = await callApi(token, 'POST /tenants', { unitId, ...tenant });
+  return { token, passId };
+}
+
+async function createOwnerWithRevokedTenant(): Promise<string> {
+  const { token, passId } = await createOwnerWithTenant();
   const scan = await callApi(getSampleToken('guard'), 'POST /scans', { passId });
   await callApi(getSampleToken('staff'), `POST /gate-events/${scan.id}/revoke-pass`);
   return token;
+}
+
+async function recordEntry(passId: string) {
+  const scan = await callApi(getSampleToken('guard'), 'POST /scans', { passId });
+  await callApi(getSampleToken('guard'), `POST /scans/${scan.id}/record`, { direction: 'in' });
 }
 
 async function checkPassId(page: Page, { guard, gate }: Messages, passId: string) {
@@ -27,6 +37,11 @@ async function checkPassId(page: Page, { guard, gate }: Messages, passId: string
 }
 
 captureScreen('gate', { login: 'owner', path: '/gate' });
+captureScreen('gate-two-units', {
+  login: 'coOwner',
+  path: '/gate',
+  prepare: (page) => getButton(page, /Salma Nour/).scrollIntoViewIfNeeded(),
+});
 captureScreen('gate-empty', {
   login: async () => (await createOwner()).token,
   path: '/gate',
@@ -61,6 +76,19 @@ captureScreen('tenant-revoked', {
     await page.getByText(gate.tenants.revokedNote).waitFor();
   },
 });
+captureScreen('tenant-new-pass', {
+  login: async () => (await createOwnerWithTenant()).token,
+  path: '/tenants',
+  async prepare(page, { gate, common }) {
+    await getButton(page, /Yasmin/).click();
+    await getButton(page, gate.tenants.editTitle).click();
+    await getButton(page, new RegExp(`^${gate.tenants.leaseEnd}`)).click();
+    await page.locator('input[type=date]').fill('2098-06-30');
+    await getButton(page, common.done).click();
+    await getButton(page, common.save).click();
+    await getButton(page, gate.tenants.shareNewPass).waitFor();
+  },
+});
 captureScreen('tenant-form', { login: 'owner', path: '/tenants/new' });
 captureScreen('guard-scan', { login: 'guard' });
 captureScreen('guard-camera-blocked', {
@@ -79,9 +107,16 @@ captureScreen('guard-already-used', {
   login: 'guard',
   async prepare(page, messages) {
     const permit = await createPermit(await createOwner(), { holderName: 'عبد الرحمن محمد عبد العزيز الشرقاوي' });
-    const scan = await callApi(getSampleToken('guard'), 'POST /scans', { passId: permit.id });
-    await callApi(getSampleToken('guard'), `POST /scans/${scan.id}/record`, { direction: 'in' });
+    await recordEntry(permit.id);
     await checkPassId(page, messages, permit.id);
+  },
+});
+captureScreen('guard-tenant-inside', {
+  login: 'guard',
+  async prepare(page, messages) {
+    const { passId } = await createOwnerWithTenant();
+    await recordEntry(passId);
+    await checkPassId(page, messages, passId);
   },
 });
 captureScreen('guard-cannot-verify', {

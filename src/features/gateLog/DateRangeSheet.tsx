@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Divider } from 'react-native-paper';
 
 import { Button } from '@/components/Button/Button';
 import { FilterChips } from '@/components/FilterChips/FilterChips';
@@ -25,7 +26,13 @@ function buildRecentRange(now: WallTime, firstDaysAgo: number, lastDaysAgo: numb
   return { dateFrom: formatPastDay(firstDaysAgo), dateTo: formatPastDay(lastDaysAgo) };
 }
 
-function DayField({ label, day, onPick }: { label: string; day: string; onPick(day: string): void }) {
+interface DayFieldProps {
+  label: string;
+  day: string | undefined;
+  onPick(day: string): void;
+}
+
+function DayField({ label, day, onPick }: DayFieldProps) {
   const now = useCompoundNow();
 
   return (
@@ -33,8 +40,8 @@ function DayField({ label, day, onPick }: { label: string; day: string; onPick(d
       <PickerButton
         mode="date"
         title={label}
-        text={formatDay(day, now)}
-        value={parseWallTime(day)}
+        text={day ? formatDay(day, now) : t('guard.records.chooseDay')}
+        value={day ? parseWallTime(day) : now.startOf('day')}
         maximum={now}
         hasError={false}
         onPick={(value) => onPick(value.format(DATE_FORMAT))}
@@ -74,6 +81,12 @@ export function DateRangeSheet({ value, onChange, onClose }: DateRangeSheetProps
         value={currentPreset ? currentPreset.value : value}
         onChange={onChange}
       />
+      <DayField
+        label={t('guard.records.oneDay')}
+        day={value?.dateFrom === value?.dateTo ? value?.dateFrom : undefined}
+        onPick={(day) => onChange({ dateFrom: day, dateTo: day })}
+      />
+      <Divider />
       <DayField label={t('guard.records.from')} day={range.dateFrom} onPick={pickFirstDay} />
       <DayField label={t('guard.records.to')} day={range.dateTo} onPick={pickLastDay} />
       <Button label={t('guard.records.applyDates')} onPress={() => onChange(range)} />

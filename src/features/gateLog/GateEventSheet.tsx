@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ListRow/ListRow';
 import { Note } from '@/components/Note/Note';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { StatusChip } from '@/components/StatusChip/StatusChip';
+import { formatLeaseEnd, formatPermitEnd } from '@/features/gate';
 import { formatHolderName, getOutcome } from '@/features/guard';
 import { useEndVisitMutation, useRevokeEventPassMutation } from '@/hooks/queries/gateEvents';
 import { useCompoundNow } from '@/hooks/useClock';
@@ -23,6 +24,7 @@ function EventDetails({ event }: { event: GateEvent }) {
     holderKind && t(`guard.kinds.${holderKind}`),
     partySize !== null && partySize > 1 && t('common.people', { count: partySize }),
   );
+  const formatPassEnd = holderKind === 'tenant' ? formatLeaseEnd : formatPermitEnd;
 
   return (
     <RowGroup>
@@ -33,7 +35,7 @@ function EventDetails({ event }: { event: GateEvent }) {
       <LabelledValue label={t('guard.records.method')} value={t(`guard.records.methods.${method}`)} />
       {manualReason ? <LabelledValue label={t('guard.manual.reason')} value={isolateName(manualReason)} /> : null}
       {gatePass?.validTo ? (
-        <LabelledValue label={t('guard.records.passEnd')} value={formatDayAndTime(gatePass.validTo, now)} />
+        <LabelledValue label={t('guard.records.passEnd')} value={formatPassEnd(gatePass.validTo, now)} />
       ) : null}
     </RowGroup>
   );

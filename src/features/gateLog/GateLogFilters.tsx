@@ -15,6 +15,7 @@ export interface FilterChoices {
   dates?: DateRange;
   unit?: PickedRecord;
   guard?: PickedRecord;
+  direction?: GateLogFilter['direction'];
   result?: GateLogFilter['result'];
 }
 
@@ -32,7 +33,7 @@ export function GateLogFilters({
   const now = useCompoundNow();
   const [openSheet, setOpenSheet] = useState<keyof FilterChoices>();
   const closeSheet = () => setOpenSheet(undefined);
-  const { dates, unit, guard, result } = choices;
+  const { dates, unit, guard, direction, result } = choices;
 
   function applyChange(change: FilterChoices) {
     closeSheet();
@@ -49,6 +50,11 @@ export function GateLogFilters({
       <FilterPill label={t('common.unit')} value={unit?.label} onPress={() => setOpenSheet('unit')} />
       <FilterPill label={t('guard.records.guard')} value={guard?.label} onPress={() => setOpenSheet('guard')} />
       <FilterPill
+        label={t('guard.records.direction')}
+        value={direction && t(`guard.log.directions.${direction}`)}
+        onPress={() => setOpenSheet('direction')}
+      />
+      <FilterPill
         label={t('guard.records.result')}
         value={result && t(`guard.records.results.${result}`)}
         onPress={() => setOpenSheet('result')}
@@ -61,6 +67,19 @@ export function GateLogFilters({
       )}
       {openSheet === 'unit' && <UnitPicker onPick={(value) => applyChange({ unit: value })} onClose={closeSheet} />}
       {openSheet === 'guard' && <GuardPicker onPick={(value) => applyChange({ guard: value })} onClose={closeSheet} />}
+      {openSheet === 'direction' && (
+        <OptionSheet<FilterChoices['direction']>
+          title={t('guard.records.direction')}
+          options={[
+            { value: undefined, label: t('guard.records.anyDirection') },
+            { value: 'in', label: t('guard.log.directions.in') },
+            { value: 'out', label: t('guard.log.directions.out') },
+          ]}
+          value={direction}
+          onChange={(value) => applyChange({ direction: value })}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'result' && (
         <OptionSheet<FilterChoices['result']>
           title={t('guard.records.result')}

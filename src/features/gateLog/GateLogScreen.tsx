@@ -30,6 +30,7 @@ export function GateLogScreen() {
     ...choices.dates,
     unitId: choices.unit?.id,
     guardId: choices.guard?.id,
+    direction: choices.direction,
     result: choices.result,
   };
   const query = useGateLogQuery(filter);

@@ -52,6 +52,26 @@ test('the filters combine', async () => {
   expect(getLatestQuery()).toMatchObject({ unitId: 'unit-1', guardId: 'guard-1', result: 'denied' });
 });
 
+test('the log lists only entries on request', async () => {
+  const { getLatestQuery } = await openAsStaff('/staff/gate-log');
+
+  await pressButton('Entry or exit');
+  await chooseOption('Entry');
+
+  expect(getLatestQuery()).toMatchObject({ direction: 'in' });
+});
+
+test('picking one day applies it at once', async () => {
+  const { getLatestQuery } = await openAsStaff('/staff/gate-log');
+
+  await pressButton('Dates');
+  await pressButton(/^One day,/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'pick', parseWallTime('2027-01-05'));
+  await advanceTime(50);
+
+  expect(getLatestQuery()).toMatchObject({ dateFrom: '2027-01-05', dateTo: '2027-01-05' });
+});
+
 test('a last day before the first day selects that one day', async () => {
   const { getLatestQuery } = await openAsStaff('/staff/gate-log');
 

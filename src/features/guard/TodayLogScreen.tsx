@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { GateEvent } from '@/api/services/gateEvents';
 import { QueryList } from '@/components/QueryList/QueryList';
 import { ListScreen } from '@/components/Screen/ListScreen';
+import { SearchField } from '@/components/SearchField/SearchField';
 import { useTodayLogQuery } from '@/hooks/queries/gateEvents';
 import { useCompoundNow } from '@/hooks/useClock';
 import { t } from '@/i18n';
@@ -13,7 +14,8 @@ import { GateEventRow } from './GateEventRow';
 import { ManualExitDialog } from './ManualExitDialog';
 
 function TodayLog() {
-  const query = useTodayLogQuery(useCompoundNow().format(DATE_FORMAT));
+  const [search, setSearch] = useState('');
+  const query = useTodayLogQuery(useCompoundNow().format(DATE_FORMAT), search);
   const [selectedEntry, setSelectedEntry] = useState<GateEvent>();
 
   return (
@@ -21,6 +23,8 @@ function TodayLog() {
       <QueryList
         hasOverlap
         query={query}
+        header={<SearchField placeholder={t('guard.records.search')} onSearch={setSearch} />}
+        isFiltered={search !== ''}
         empty={{ icon: 'list', title: t('guard.log.emptyTitle'), message: t('guard.log.emptyMessage') }}
         renderRow={(event) => (
           <GateEventRow

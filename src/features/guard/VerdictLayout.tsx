@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText/AppText';
 import { Icon } from '@/components/Icon/Icon';
-import { Column, layoutStyles } from '@/components/Layout/Layout';
+import { Column, layoutStyles, Row } from '@/components/Layout/Layout';
 import { Overlay } from '@/components/Sheet/Overlay';
 import { brand, COMPACT_FONT_SCALE_LIMIT, radius, sizes, spacing, useAppTheme } from '@/theme';
+import { joinDetails } from '@/utils/text';
 
 const APPEARANCES = {
   valid: { color: brand.green, icon: 'checkmark', titleVariant: 'display' },
@@ -19,6 +20,8 @@ const TALL_SCREEN_HEIGHT = 760;
 interface VerdictLayoutProps {
   verdict: keyof typeof APPEARANCES;
   title: string;
+  /** A fact that the guard must not miss, highlighted below the title. */
+  notice?: string;
   subtitle?: string;
   buttons: ReactNode;
   onClose(): void;
@@ -28,6 +31,7 @@ interface VerdictLayoutProps {
 export function VerdictLayout({
   verdict,
   title,
+  notice,
   subtitle,
   buttons,
   onClose,
@@ -39,7 +43,7 @@ export function VerdictLayout({
   const iconSize = isTall ? sizes.stateIcon : sizes.dialogIcon;
   const { color, icon, titleVariant } = APPEARANCES[verdict];
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(joinDetails(title, notice)), [title, notice]);
 
   return (
     <Overlay label={title} placement="center" onClose={onClose}>
@@ -61,6 +65,14 @@ export function VerdictLayout({
             >
               {title}
             </AppText>
+            {notice ? (
+              <Row gap="sm" style={styles.notice}>
+                <Icon name="walk" color={brand.navy} />
+                <AppText variant="section" color={brand.navy} style={layoutStyles.shrinkable}>
+                  {notice}
+                </AppText>
+              </Row>
+            ) : null}
             {subtitle ? (
               <AppText variant="input" color={brand.white} isCentered>
                 {subtitle}
@@ -86,6 +98,13 @@ const styles = StyleSheet.create({
     borderBottomEndRadius: radius.banner,
   },
   circle: { marginBottom: spacing.sm, borderRadius: radius.pill, backgroundColor: brand.white },
+  notice: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: brand.yellow,
+  },
   content: { marginTop: -spacing.xxl, paddingHorizontal: spacing.lg },
   buttons: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -1,8 +1,10 @@
 import { fireEvent } from '@testing-library/react-native';
 
+import { buildGateEvent, buildManualEntry } from '../../../dev/api/resources/gate';
 import { advanceTime, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
 
 const USED_SCAN = { result: 'denied', reason: 'already_used', canRecordEntry: false } as const;
+const INSIDE = { isInside: true, lastEntryAt: '2027-01-10T09:53:00+02:00' };
 
 async function openScanner() {
   const app = createTestApp({ role: 'guard' });
@@ -55,6 +57,53 @@ test('a used pass offers an exit and no entry', async () => {
 
   expect(screen.getByRole('button', { name: 'Record exit' })).toBeOnTheScreen();
   expect(screen.queryByText('Record entry')).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['a used permit', { ...USED_SCAN, ...INSIDE }, 'Inside since 09:53'],
+  ['a valid permit', { multiEntry: true, ...INSIDE }, 'Inside since 09:53'],
+  [
+    'an entry on an earlier day',
+    { ...INSIDE, lastEntryAt: '2027-01-07T21:00:00+02:00' },
+    'Inside since Thu 7 Jan, 21:00',
+  ],
+])('the result of %s says since when the holder is inside', async (_, scan, expected) => {
+  const { api } = await openScanner();
+  Object.assign(api.gate.nextScan, scan);
+
+  await showCode();
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a holder who has left is not shown as inside', async () => {
+  const { api } = await openScanner();
+  Object.assign(api.gate.nextScan, INSIDE, { isInside: false });
+
+  await showCode();
+
+  expect(screen.getByText('Karim Fathy')).toBeOnTheScreen();
+  expect(screen.queryByText(/Inside since/)).not.toBeOnTheScreen();
+});
+
+test('a valid pass that is inside still admits in one tap', async () => {
+  const { api } = await openScanner();
+  Object.assign(api.gate.nextScan, INSIDE);
+  await showCode();
+
+  await pressButton('Record entry');
+
+  expect(api.gate.events[0].direction).toBe('in');
+});
+
+test("a tenant pass shows the lease's dates", async () => {
+  const { api } = await openScanner();
+  const window = { validFrom: '2027-01-01T00:00:00+02:00', validTo: '2027-07-01T00:00:00+03:00' };
+  Object.assign(api.gate.nextScan, { holderKind: 'tenant', ...window });
+
+  await showCode();
+
+  expect(screen.getByText('1 Jan 2027 – 30 Jun 2027')).toBeOnTheScreen();
 });
 
 test.each([
@@ -132,4 +181,16 @@ test('the Today log shows a new entry when it is opened again', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
 
   expect(await screen.findByText('Entry')).toBeOnTheScreen();
+});
+
+test('the Today log is searched by name', async () => {
+  const app = createTestApp({ role: 'guard' });
+  app.api.gate.events.push(buildGateEvent(), buildManualEntry());
+  await app.open('/guard/today');
+
+  await typeText('Search by name', 'Fawzy');
+  await advanceTime(500);
+
+  expect(await screen.findByText('Mahmoud Fawzy')).toBeOnTheScreen();
+  expect(screen.queryByText('Karim Fathy')).not.toBeOnTheScreen();
 });

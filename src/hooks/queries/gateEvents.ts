@@ -16,8 +16,8 @@ import { useServices } from '../useRuntime';
 import { useListQuery, useWriteMutation } from './shared';
 
 /** `day` only keys the cache, so that yesterday's log is never shown as today's. */
-export const useTodayLogQuery = (day: string) =>
-  useListQuery('gate-events', { day }, ({ cursor }) => fetchGateEvents({ cursor }));
+export const useTodayLogQuery = (day: string, search: string) =>
+  useListQuery('gate-events', { day, search }, ({ cursor }) => fetchGateEvents({ search, cursor }));
 
 export const useGateLogQuery = (filter: GateLogFilter) => useListQuery('gate-events', filter, fetchGateEvents);
 
