@@ -68,6 +68,21 @@ captureScreen('staff-registrations-co-owner', {
   login: 'staff',
   prepare: (page, { staff }) => page.getByRole('button', { name: staff.approve }).nth(1).click(),
 });
+captureScreen('staff-registrations-sale', {
+  login: 'staff',
+  async prepare(page, { staff }) {
+    await page.getByRole('button', { name: staff.approve }).nth(1).click();
+    await getButton(page, staff.registrations.unitSold).click();
+  },
+});
+captureScreen('staff-registrations-other-phone', {
+  login: 'staff',
+  prepare: (page) => page.getByRole('searchbox').fill('youssef'),
+});
+captureScreen('staff-registrations-other-phone-confirm', {
+  login: 'staff',
+  prepare: (page, { staff }) => page.getByRole('button', { name: staff.approve }).nth(2).click(),
+});
 captureScreen('staff-registrations-reject', {
   login: 'staff',
   prepare: (page, { staff }) => page.getByRole('button', { name: staff.reject }).first().click(),

@@ -9,6 +9,7 @@ import { RoundButton } from '@/components/RoundButton/RoundButton';
 import { Screen } from '@/components/Screen/Screen';
 import { useAccountQuery } from '@/hooks/queries/account';
 import { useAccount } from '@/hooks/useAccount';
+import { useDialer } from '@/hooks/useDialer';
 import { t } from '@/i18n';
 import { formatPhone, isolateLtr, isolateName } from '@/utils/text';
 
@@ -22,7 +23,8 @@ const APPEARANCES = {
 
 /** All that a pending, rejected or disabled account sees, besides Profile. */
 export function AccountStatusScreen() {
-  const { status, fullName, phone, latestRegistration } = useAccount();
+  const { status, fullName, phone, latestRegistration, managementNumber } = useAccount();
+  const callNumber = useDialer();
   const { refetch } = useAccountQuery();
   const profileButton = (
     <RoundButton
@@ -37,19 +39,31 @@ export function AccountStatusScreen() {
   if (status === 'pending' && !latestRegistration) return <RegistrationForm trailing={profileButton} />;
 
   const registration = status === 'disabled' ? null : latestRegistration;
-  const correctButton = registration && (
-    <Button
-      variant={status === 'rejected' ? 'primary' : 'secondary'}
-      label={t('account.status.correct')}
-      onPress={() => router.push('/register')}
-    />
+  const footer = (registration || managementNumber) && (
+    <>
+      {registration && (
+        <Button
+          variant={status === 'rejected' ? 'primary' : 'secondary'}
+          label={t('account.status.correct')}
+          onPress={() => router.push('/register')}
+        />
+      )}
+      {managementNumber ? (
+        <Button
+          variant={status === 'disabled' ? 'primary' : 'secondary'}
+          icon="call"
+          label={t('emergency.callManagement')}
+          onPress={() => callNumber(managementNumber)}
+        />
+      ) : null}
+    </>
   );
   return (
     <Screen
       title={t('common.appName')}
       hasBackButton={false}
       trailing={profileButton}
-      footer={correctButton}
+      footer={footer}
       onRefresh={refetch}
     >
       <Card>

@@ -12,6 +12,9 @@ import { t } from '@/i18n';
 import { formatAge } from '@/utils/compoundTime';
 import { formatPhone, isolateLtr, isolateName, joinDetails } from '@/utils/text';
 
+import { ContactOnRecord } from './ContactOnRecord';
+import { hasPhoneMismatch } from './registrationChecks';
+
 export function formatOwnerNames({ ownerNames = [] }: Registration): string {
   return ownerNames.map(isolateName).join(t('common.listSeparator'));
 }
@@ -26,7 +29,8 @@ function UnitChip({ registration }: { registration: Registration }) {
     );
   }
   if (!registration.isUnitOnRecord) return <StatusChip tone="danger" label={t('staff.registrations.unknownUnit')} />;
-  return registration.isPhoneMatching ? null : <StatusChip tone="neutral" label={t('staff.registrations.noOwner')} />;
+  if (registration.unit?.contactName || registration.unit?.contactPhone) return null;
+  return <StatusChip tone="neutral" label={t('staff.registrations.noOwner')} />;
 }
 
 interface RegistrationCardProps {
@@ -57,8 +61,10 @@ export function RegistrationCard({ registration, isApproving, onApprove, onRejec
       </Row>
       <Row gap="xs" style={layoutStyles.wrapping}>
         {registration.isPhoneMatching && <StatusChip tone="primary" label={t('staff.registrations.phoneMatches')} />}
+        {hasPhoneMismatch(registration) && <StatusChip tone="danger" label={t('staff.registrations.phoneDiffers')} />}
         <UnitChip registration={registration} />
       </Row>
+      <ContactOnRecord registration={registration} />
       <Row>
         <Button
           isCompact

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { Registration } from '@/api/services/registrations';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog/ConfirmationDialog';
 import { QueryList } from '@/components/QueryList/QueryList';
 import { ReasonSheet } from '@/components/ReasonSheet/ReasonSheet';
 import { SearchField } from '@/components/SearchField/SearchField';
@@ -11,57 +10,34 @@ import {
   useRejectRegistrationMutation,
 } from '@/hooks/queries/registrations';
 import { t } from '@/i18n';
-import { isolateLtr, isolateName } from '@/utils/text';
+import { isolateName } from '@/utils/text';
 import { showSuccessToast } from '@/utils/toasts';
 
-import { formatOwnerNames, RegistrationCard } from './RegistrationCard';
-
-interface ApprovalWarningProps {
-  registration: Registration;
-  onConfirm(): void;
-  onCancel(): void;
-}
-
-function ApprovalWarning({ registration, ...handlers }: ApprovalWarningProps) {
-  const kind = registration.isUnitOnRecord ? 'coOwner' : 'newUnit';
-  const message = t(`staff.registrations.${kind}Message`, {
-    unit: isolateLtr(registration.unitLabel),
-    name: isolateName(registration.fullName),
-    names: formatOwnerNames(registration),
-  });
-
-  return (
-    <ConfirmationDialog
-      {...handlers}
-      icon={kind === 'coOwner' ? 'people' : 'home'}
-      tone="warning"
-      title={t(`staff.registrations.${kind}Title`)}
-      message={message}
-      confirmLabel={t(`staff.registrations.${kind}Confirm`)}
-    />
-  );
-}
+import { ApprovalSheet } from './ApprovalSheet';
+import { RegistrationCard } from './RegistrationCard';
+import { type ApprovalWarning, findApprovalWarning } from './registrationChecks';
 
 export function RegistrationQueue() {
   const [search, setSearch] = useState('');
-  const [registrationToConfirm, setRegistrationToConfirm] = useState<Registration>();
+  const [confirmation, setConfirmation] = useState<{ registration: Registration; warning: ApprovalWarning }>();
   const [registrationToReject, setRegistrationToReject] = useState<Registration>();
   const query = useRegistrationsQuery({ status: 'pending', search });
   const approval = useApproveRegistrationMutation();
   const rejection = useRejectRegistrationMutation();
 
   function approveRegistration({ id, fullName }: Registration) {
-    setRegistrationToConfirm(undefined);
+    setConfirmation(undefined);
     approval.mutate(id, {
       onSuccess: () => showSuccessToast(t('staff.registrations.approved', { name: isolateName(fullName) })),
     });
   }
 
   function startApproval(registration: Registration) {
-    if (registration.isUnitOnRecord && !registration.ownerNames?.length) {
-      approveRegistration(registration);
+    const warning = findApprovalWarning(registration);
+    if (warning) {
+      setConfirmation({ registration, warning });
     } else {
-      setRegistrationToConfirm(registration);
+      approveRegistration(registration);
     }
   }
 
@@ -91,11 +67,11 @@ export function RegistrationQueue() {
           />
         )}
       />
-      {registrationToConfirm && (
-        <ApprovalWarning
-          registration={registrationToConfirm}
-          onConfirm={() => approveRegistration(registrationToConfirm)}
-          onCancel={() => setRegistrationToConfirm(undefined)}
+      {confirmation && (
+        <ApprovalSheet
+          {...confirmation}
+          onConfirm={() => approveRegistration(confirmation.registration)}
+          onClose={() => setConfirmation(undefined)}
         />
       )}
       {registrationToReject && (

@@ -1,5 +1,8 @@
 import { buildRegistration } from '../../../dev/api/resources/account';
+import { buildManagedUnit } from '../../../dev/api/resources/administration';
 import { advanceTime, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
+
+const UNIT_WITH_CONTACT = { id: 'unit-9', contactName: 'Hany Lotfy', contactPhone: '+201005550114' };
 
 async function openQueue(registration = buildRegistration()) {
   const app = createTestApp({ role: 'staff' });
@@ -37,6 +40,15 @@ test('a disabled account cannot register', async () => {
   expect(screen.queryByText('Correct my details')).not.toBeOnTheScreen();
 });
 
+test.each(['pending', 'rejected', 'disabled'] as const)('a %s account can call management', async (status) => {
+  const app = createTestApp({ status, latestRegistration: buildRegistration(), managementNumber: '19123' });
+  await app.open();
+
+  await pressButton('Call management');
+
+  expect(app.services.links.openDialer).toHaveBeenCalledWith('19123');
+});
+
 test('a further unit is listed as pending', async () => {
   await createTestApp().open('/units');
 
@@ -63,6 +75,40 @@ test('approving an owned unit warns first', async () => {
 
   expect(screen.getByText('Add a co-owner?')).toBeOnTheScreen();
   expect(api.listRequests('POST /registrations/{id}/approve')).toEqual([]);
+});
+
+test('a phone that differs from the record is flagged, with a call to the contact', async () => {
+  const { services } = await openQueue(buildRegistration({ unit: UNIT_WITH_CONTACT }));
+  expect(await screen.findByText('Phone differs from the record')).toBeOnTheScreen();
+
+  await pressButton('Call Hany Lotfy');
+
+  expect(services.links.openDialer).toHaveBeenCalledWith('+201005550114');
+});
+
+test('a phone that differs from the record is approved only after a confirmation', async () => {
+  const { api } = await openQueue(buildRegistration({ unit: UNIT_WITH_CONTACT }));
+  await pressButton('Approve');
+  expect(api.account.registrations[0].status).toBe('pending');
+
+  await pressButton('Approve anyway');
+
+  expect(api.account.registrations[0].status).toBe('approved');
+});
+
+test("a sale leads to the seller's ownership and back to the buyer's registration", async () => {
+  const unit = buildManagedUnit();
+  const { api } = await openQueue(buildRegistration({ unit, ownerNames: ['Tarek Aziz'] }));
+  api.administration.units.push(unit);
+
+  await pressButton('Approve');
+  await pressButton('The unit was sold');
+  await pressButton('End ownership, Tarek Aziz');
+  await pressButton('End ownership');
+  await pressButton('End ownership');
+  await pressButton(/^Back to approve/);
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
 });
 
 test('rejecting sends the reason', async () => {

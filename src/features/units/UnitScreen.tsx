@@ -10,7 +10,8 @@ import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { useUnitQuery } from '@/hooks/queries/units';
 import { t } from '@/i18n';
 import { formatDate } from '@/utils/compoundTime';
-import { isolateLtr, joinDetails } from '@/utils/text';
+import { goBack } from '@/utils/navigation';
+import { isolateLtr, isolateName, joinDetails } from '@/utils/text';
 
 import { ContactRow } from './ContactRow';
 
@@ -46,11 +47,23 @@ function OwnerCards({ unit }: { unit: ManagedUnit }) {
   ));
 }
 
+/** The next step of a sale, for staff who came from the buyer's registration. */
+function SaleStep({ unit, buyerName }: { unit: ManagedUnit; buyerName: string }) {
+  const name = isolateName(buyerName);
+
+  if (unit.owners.length > 0) {
+    return <Note icon="swap-horizontal" tone="warning" text={t('staff.registrations.endSellers', { name })} />;
+  }
+  return <Button label={t('staff.registrations.backToApprove', { name })} onPress={goBack} />;
+}
+
 function UnitContent({ unit, onRefresh }: { unit: ManagedUnit; onRefresh(): Promise<unknown> }) {
+  const { buyerName } = useLocalSearchParams<{ buyerName?: string }>();
+  const footer = buyerName ? <SaleStep unit={unit} buyerName={buyerName} /> : undefined;
   const address = t('account.units.address', { building: isolateLtr(unit.building), number: isolateLtr(unit.number) });
 
   return (
-    <Screen title={isolateLtr(unit.label)} onRefresh={onRefresh}>
+    <Screen title={isolateLtr(unit.label)} footer={footer} onRefresh={onRefresh}>
       <RowGroup>
         <ListRow icon="home" tone="success" title={address} />
         <ListRow

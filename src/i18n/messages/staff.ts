@@ -21,6 +21,7 @@ export const staff = defineMessages(
       emptyMessage: 'New owners appear here when they sign up.',
       asked: 'asked {{age}}',
       phoneMatches: 'Phone matches – call to confirm',
+      phoneDiffers: 'Phone differs from the record',
       hasOwners: 'Unit already has an owner: {{names}}',
       noOwner: 'No owner on record',
       unknownUnit: 'Unit not on record',
@@ -28,6 +29,13 @@ export const staff = defineMessages(
       coOwnerMessage:
         '{{unit}} belongs to {{names}}, who will be told. {{name}} will share its records. If the unit was sold, end the current ownership first.',
       coOwnerConfirm: 'Add co-owner',
+      unitSold: 'The unit was sold',
+      endSellers: 'End the ownership of each seller, then go back to approve {{name}}.',
+      backToApprove: 'Back to approve {{name}}',
+      otherPhoneTitle: 'Approve with a different phone?',
+      otherPhoneMessage:
+        '{{name}} signed up with {{phone}}, which is not the phone on record for {{unit}}. Call the contact before you approve.',
+      otherPhoneConfirm: 'Approve anyway',
       newUnitTitle: 'Add a new unit?',
       newUnitMessage: '{{unit}} is not in the compound’s records. Approving {{name}} creates it.',
       newUnitConfirm: 'Add and approve',
@@ -64,6 +72,7 @@ export const staff = defineMessages(
       emptyMessage: 'يظهر الملاك الجدد هنا عند تسجيلهم.',
       asked: 'طلب {{age}}',
       phoneMatches: 'الهاتف مطابق – اتصل للتأكيد',
+      phoneDiffers: 'الهاتف يختلف عن المسجّل',
       hasOwners: 'للوحدة مالك بالفعل: {{names}}',
       noOwner: 'لا يوجد مالك مسجّل',
       unknownUnit: 'الوحدة غير مسجّلة',
@@ -71,6 +80,13 @@ export const staff = defineMessages(
       coOwnerMessage:
         'الوحدة {{unit}} مسجّلة باسم {{names}}، وسيصل إشعار بذلك. ستظهر سجلاتها لدى {{name}}. إذا بيعت الوحدة، أنهِ الملكية الحالية أولًا.',
       coOwnerConfirm: 'إضافة شريك',
+      unitSold: 'تم بيع الوحدة',
+      endSellers: 'أنهِ ملكية كل بائع، ثم ارجع للموافقة على {{name}}.',
+      backToApprove: 'الرجوع للموافقة على {{name}}',
+      otherPhoneTitle: 'الموافقة رغم اختلاف الهاتف؟',
+      otherPhoneMessage:
+        'الرقم في طلب {{name}} هو {{phone}}، وليس الرقم المسجّل للوحدة {{unit}}. اتصل بصاحب الرقم المسجّل قبل الموافقة.',
+      otherPhoneConfirm: 'موافقة رغم ذلك',
       newUnitTitle: 'إضافة وحدة جديدة؟',
       newUnitMessage: 'الوحدة {{unit}} ليست في سجلات الكمبوند. الموافقة على {{name}} تضيفها.',
       newUnitConfirm: 'إضافة وموافقة',
