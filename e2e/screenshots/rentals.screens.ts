@@ -74,3 +74,23 @@ captureScreen('staff-listing-edited', {
     await getButton(page, rentals.review.checked).waitFor();
   },
 });
+
+async function createOwnerWithLiveListing(): Promise<string> {
+  const { token } = await createOwner();
+  await callApi(getSampleToken('staff'), `POST /listings/${await createListing(token)}/approve`, {});
+  return token;
+}
+
+const waitForLiveListingLink = (page: Page, { rentals }: Messages) =>
+  getButton(page, rentals.alreadyLive.open).waitFor();
+
+captureScreen('listing-form-already-live', {
+  login: createOwnerWithLiveListing,
+  path: '/rentals/new',
+  prepare: waitForLiveListingLink,
+});
+captureScreen('staff-listing-already-live', {
+  login: 'staff',
+  path: async () => `/staff/rentals/${await createListing(await createOwnerWithLiveListing())}`,
+  prepare: waitForLiveListingLink,
+});

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type PropsWithChildren, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import type { Listing } from '@/api/services/listings';
@@ -22,6 +23,7 @@ import { formatPhone } from '@/utils/text';
 
 import { EditConflictSheet } from './EditConflictSheet';
 import { getPeriodOptions, PERIODS } from './listingDisplay';
+import { LiveListingWarning } from './LiveListingWarning';
 
 const MAX_BEDROOM_COUNT = 20;
 const MAX_PHOTO_COUNT = 8;
@@ -46,6 +48,7 @@ interface ListingFormProps extends PropsWithChildren {
 function ListingForm({ form, listing, children }: ListingFormProps) {
   const account = useAccount();
   const { control } = form;
+  const unitId = useWatch({ control, name: 'unitId' });
 
   return (
     <FormScreen
@@ -53,6 +56,7 @@ function ListingForm({ form, listing, children }: ListingFormProps) {
       form={form}
       submitLabel={t('rentals.form.submit')}
     >
+      {!listing && <LiveListingWarning unitId={unitId} />}
       <FormCard>
         {!listing && <UnitField control={control} name="unitId" />}
         <StepperField

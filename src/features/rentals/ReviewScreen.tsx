@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { Listing } from '@/api/services/listings';
@@ -65,6 +65,7 @@ function ReviewActions({ listing }: { listing: Listing }) {
         <Button
           label={t('staff.approve')}
           isBusy={approval.isPending}
+          isDisabled={Boolean(listing.liveListingId)}
           onPress={approveListing}
           style={layoutStyles.flexible}
         />
@@ -82,6 +83,25 @@ function ReviewActions({ listing }: { listing: Listing }) {
   );
 }
 
+function ReviewFooter({ listing }: { listing: Listing }) {
+  return (
+    <>
+      {listing.status === 'pending' && listing.liveListingId ? (
+        <>
+          <Note icon="alert-circle" tone="warning" text={t('rentals.alreadyLive.staffHint')} />
+          <Button
+            variant="text"
+            isCompact
+            label={t('rentals.alreadyLive.open')}
+            onPress={() => router.push(`/staff/rentals/${listing.liveListingId}`)}
+          />
+        </>
+      ) : null}
+      <ReviewActions listing={listing} />
+    </>
+  );
+}
+
 export function ReviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useListingQuery(id);
@@ -92,7 +112,7 @@ export function ReviewScreen() {
         <Screen
           title={isolateLtr(listing.unitLabel)}
           trailing={<StatusChip {...getStatusChip(listing)} />}
-          footer={listing.status !== 'rejected' && <ReviewActions listing={listing} />}
+          footer={listing.status !== 'rejected' && <ReviewFooter listing={listing} />}
           onRefresh={query.refetch}
         >
           <ListingDetails listing={listing} />

@@ -108,6 +108,14 @@ describe('My listings', () => {
     expect(app.api.rentals.listings[0].photoKeys).toEqual([app.api.photos.uploads[0].key]);
   });
 
+  test("the form offers the unit's live listing", async () => {
+    await openWithListing('/rentals/new', { status: 'live' });
+
+    await pressButton('Open the live listing');
+
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
   test('an offline send fails at once and keeps the form', async () => {
     const app = await fillNewListing();
     await app.setOnline(false);
@@ -215,6 +223,20 @@ describe('Rentals review', () => {
 
     expect(app.api.listRequests('POST /listings/{id}/approve')).toMatchObject([{ body: { version: 3 } }]);
     expect(await screen.findByText('No listings to review')).toBeOnTheScreen();
+  });
+
+  test("allows approval once the unit's live listing is taken down", async () => {
+    const app = await openWithListing('/staff/rentals');
+    app.api.rentals.listings.push(buildListing({ status: 'live' }));
+    await pressButton(/EGP 15,000/);
+    expect(await screen.findByRole('button', { name: 'Approve', disabled: true })).toBeOnTheScreen();
+
+    await pressButton('Open the live listing');
+    await pressButton('Take down');
+    await typeText('Reason', 'Replaced.');
+    await pressButton('Take down');
+
+    expect(await screen.findByRole('button', { name: 'Approve' })).toBeEnabled();
   });
 
   test('takes a live listing down with a reason', async () => {

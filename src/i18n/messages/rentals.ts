@@ -63,6 +63,12 @@ export const rentals = defineMessages(
       reviewNotice: 'An edited listing is hidden until management approves it again.',
       submit: 'Send for review',
     },
+    alreadyLive: {
+      title: 'This unit already has a live listing',
+      ownerHint: 'Edit that one instead. A new listing cannot be approved until you pause or delete it.',
+      staffHint: 'This unit already has a live listing. Take that one down to approve this one, or reject this one.',
+      open: 'Open the live listing',
+    },
     conflict: {
       title: 'This listing has changed',
       message: 'This version was saved while you were editing. Your changes were not sent, and are still in the form.',
@@ -80,7 +86,7 @@ export const rentals = defineMessages(
       reasonHint: 'The owner sees the reason and can correct the listing.',
     },
     errors: {
-      unit_already_listed: 'This unit already has a live listing. That one must be paused or removed first.',
+      unit_already_listed: 'This unit already has a live listing. Pause that one or take it down, then try again.',
       listing_edit_conflict: 'Not sent: a co-owner has just edited this listing.',
       listing_changed: 'The owner has just edited this listing. Check it again before you approve.',
     },
@@ -148,6 +154,12 @@ export const rentals = defineMessages(
       reviewNotice: 'يُخفى الإعلان بعد تعديله حتى توافق عليه الإدارة من جديد.',
       submit: 'إرسال للمراجعة',
     },
+    alreadyLive: {
+      title: 'لهذه الوحدة إعلان منشور بالفعل',
+      ownerHint: 'يمكنك تعديله بدلًا من إضافة إعلان. لن تتم الموافقة على إعلان جديد قبل إيقافه أو حذفه.',
+      staffHint: 'لهذه الوحدة إعلان منشور بالفعل. اسحبه لتوافق على هذا الإعلان، أو ارفض هذا الإعلان.',
+      open: 'فتح الإعلان المنشور',
+    },
     conflict: {
       title: 'تغيّر هذا الإعلان',
       message: 'حُفظت هذه النسخة أثناء تعديلك. لم تُرسل تعديلاتك، وما زالت في النموذج.',
@@ -165,7 +177,7 @@ export const rentals = defineMessages(
       reasonHint: 'يظهر السبب للمالك ليصحّح إعلانه.',
     },
     errors: {
-      unit_already_listed: 'لهذه الوحدة إعلان منشور بالفعل. يجب إيقافه أو حذفه أولًا.',
+      unit_already_listed: 'لهذه الوحدة إعلان منشور بالفعل. أوقفه أو اسحبه، ثم حاول مرة أخرى.',
       listing_edit_conflict: 'لم يتم الإرسال: عدّل مالك شريك هذا الإعلان للتو.',
       listing_changed: 'عدّل المالك هذا الإعلان للتو. راجعه مرة أخرى قبل الموافقة.',
     },
