@@ -4,7 +4,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { type AddressInfo, connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
@@ -34,6 +34,14 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
+async function waitForPort(port: number): Promise<void> {
+  await expect(async () => {
+    const socket = connect(port, HOST);
+    await once(socket, 'connect');
+    socket.resume().end();
+  }).toPass({ timeout: 60_000 });
+}
+
 function buildPreview(): void {
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
@@ -57,6 +65,7 @@ export default async function startStack() {
     GEERAN_DATA_DIRECTORY: dataDirectory,
   });
   runManagementCommand(env, 'prepare_database');
+  const tokens = JSON.parse(runManagementCommand(env, 'print_tokens'));
 
   const processes = listServerCommands({ host: HOST, apiPort, socketPort }).map(({ command }) =>
     spawn(`exec ${command}`, { shell: true, cwd: SERVER_DIRECTORY, env, stdio: ['ignore', 'ignore', 'inherit'] }),
@@ -68,16 +77,23 @@ export default async function startStack() {
     apiUrl: `http://${HOST}:${apiPort}`,
     socketUrl: `ws://${HOST}:${socketPort}/ws`,
     dataDirectory,
-    tokens: JSON.parse(runManagementCommand(env, 'print_tokens')),
+    tokens,
   };
   process.env.GEERAN_STACK = JSON.stringify(stack);
-  await expect(() => fetch(`${stack.apiUrl}/health`)).toPass({ timeout: 60_000 });
 
-  return async function stopStack() {
+  async function stopStack(): Promise<void> {
     previewServer.close();
     processes.forEach((child) => child.kill());
     await Promise.all(exits);
     runManagementCommand(env, 'drop_database');
     rmSync(dataDirectory, { recursive: true });
-  };
+  }
+
+  try {
+    await Promise.all([apiPort, socketPort, mailPort].map(waitForPort));
+  } catch (error) {
+    await stopStack();
+    throw error;
+  }
+  return stopStack;
 }

@@ -38,7 +38,7 @@ def count_statements(send_request):
 
 def run_concurrently(functions):
     """Start every function at one moment, each on its own connection. Needs django_db(transaction=True)."""
-    barrier = threading.Barrier(len(functions))
+    barrier = threading.Barrier(len(functions), timeout=60)
 
     def run_function(function):
         try:

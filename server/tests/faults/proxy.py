@@ -14,7 +14,8 @@ class FaultProxy:
     def __init__(self, family, address):
         self.family, self.address = family, address
         self.port = find_free_port()
-        self.is_flowing = threading.Event()
+        self.is_forwarding = threading.Event()
+        self.is_listening = False
         self.sockets = []
 
     def __enter__(self):
@@ -25,17 +26,20 @@ class FaultProxy:
         self.stop()
 
     def resume(self):
-        self.is_flowing.set()
-        if not self.sockets:
-            self.sockets.append(socket.create_server((HOST, self.port)))
-            threading.Thread(target=self.accept_clients, args=[self.sockets[0]], daemon=True).start()
+        self.is_forwarding.set()
+        if not self.is_listening:
+            self.is_listening = True
+            listener = socket.create_server((HOST, self.port))
+            self.sockets.insert(0, listener)
+            threading.Thread(target=self.accept_clients, args=[listener], daemon=True).start()
 
     def freeze(self):
         """Keep accepting connections, and forward nothing."""
-        self.is_flowing.clear()
+        self.is_forwarding.clear()
 
     def stop(self):
         """Refuse new connections, and drop the open ones."""
+        self.is_listening = False
         while self.sockets:
             open_socket = self.sockets.pop(0)
             with suppress(OSError):
@@ -54,7 +58,7 @@ class FaultProxy:
     def forward_bytes(self, source, destination):
         with suppress(OSError):
             while data := source.recv(65536):
-                self.is_flowing.wait()
+                self.is_forwarding.wait()
                 destination.sendall(data)
             destination.shutdown(socket.SHUT_RDWR)
 

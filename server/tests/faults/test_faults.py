@@ -47,7 +47,7 @@ def run_sql(stack, statement):
         return connection.execute(statement).fetchall()
 
 
-def put_proxy(stack, variable, create_proxy):
+def install_proxy(stack, variable, create_proxy):
     proxy = stack.cleanup.enter_context(create_proxy(stack.environment[variable]))
     stack.environment[variable] = proxy.rewrite_url(stack.environment[variable])
     return proxy
@@ -55,7 +55,7 @@ def put_proxy(stack, variable, create_proxy):
 
 @pytest.mark.parametrize("fault", ["stop", "freeze"])
 def test_gate_works_without_redis_and_the_push_follows(stack, gorush, fault):
-    redis = put_proxy(stack, "REDIS_URL", create_redis_proxy)
+    redis = install_proxy(stack, "REDIS_URL", create_redis_proxy)
     stack.start_api()
     start_worker(stack)
     start_beat(stack)
@@ -114,7 +114,7 @@ def test_web_process_killed_under_load_loses_and_repeats_no_write(stack):
 
 
 def test_scans_answer_503_while_postgresql_is_down_and_then_recover(stack):
-    database = put_proxy(stack, "DATABASE_URL", create_database_proxy)
+    database = install_proxy(stack, "DATABASE_URL", create_database_proxy)
     stack.start_api()
     owner, guard = sign_in(stack, "owner"), sign_in(stack, "guard")
     body = {"payload": owner.post("/passes", json=build_body(owner)).json()["payload"]}
