@@ -6,7 +6,7 @@ from django.utils import timezone
 from geeran.common.models import Record
 
 
-def spread_over_past(records: Sequence[Record], *, age_hours: int) -> None:
+def backdate_records(records: Sequence[Record], *, age_hours: int) -> None:
     """Give `records` evenly spaced creation times in their present order, the first `age_hours` ago."""
     age = timedelta(hours=age_hours)
     for index, record in enumerate(sorted(records, key=lambda record: record.created_at)):

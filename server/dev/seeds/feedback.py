@@ -1,4 +1,4 @@
-from dev.seeds.backdating import spread_over_past
+from dev.seeds.backdating import backdate_records
 from dev.seeds.people import SamplePeople
 from dev.seeds.problem_pictures import draw_dark_path, upload_picture
 from geeran.accounts.models import User
@@ -9,7 +9,7 @@ from geeran.feedback.services import add_reply, close_feedback, create_feedback
 def add_thread(feedback: Feedback, *replies: tuple[User, str], age_hours: int) -> None:
     for author, text in replies:
         add_reply(feedback_id=feedback.id, author=author, text=text)
-    spread_over_past([feedback, *feedback.replies.all()], age_hours=age_hours)
+    backdate_records([feedback, *feedback.replies.all()], age_hours=age_hours)
 
 
 def seed_feedback(people: SamplePeople) -> None:

@@ -27,7 +27,7 @@ SYLLABLES = "{ba,di,fa,ga,ha,ka,la,ma,na,ra,sa,ta,wa,za,bi,ri,mi,li,no,so}"
 PROBLEMS = "{The kitchen sink leaks,A socket sparks,The stairs need cleaning,A sprinkler is broken,الباب لا يغلق}"
 
 
-def pick(array: str, index: str = "i") -> str:
+def build_array_lookup(array: str, index: str = "i") -> str:
     return f"('{array}'::text[])[1 + mod({index}, {array.count(',') + 1})]"
 
 
@@ -40,7 +40,8 @@ def build_age(row_count: int) -> str:
     return f"now() - interval '365 days' * ((i + 1.0) / {row_count})"
 
 
-NAME = f"{pick(FIRST_NAMES)} || ' ' || initcap({' || '.join(pick(SYLLABLES, f'i / {20**n}') for n in range(3))})"
+SURNAME = " || ".join(build_array_lookup(SYLLABLES, f"i / {20**power}") for power in range(3))
+NAME = f"{build_array_lookup(FIRST_NAMES)} || ' ' || initcap({SURNAME})"
 
 
 def run_sql(statement: str) -> list[tuple[str, ...]]:
@@ -134,7 +135,7 @@ def clone_records(counts: dict[str, int]) -> None:
     # The newest 2% of requests and feedback are still open.
     is_open = f"i < {counts['requests'] // 50}"
     status = f"CASE WHEN {is_open} THEN 'submitted' ELSE 'completed' END"
-    description = f"{pick(PROBLEMS)} || ', says ' || {NAME}"
+    description = f"{build_array_lookup(PROBLEMS)} || ', says ' || {NAME}"
     clone_rows(
         MaintenanceRequest.objects.all(),
         counts["requests"],

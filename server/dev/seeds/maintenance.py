@@ -3,7 +3,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from dev.seeds import problem_pictures
-from dev.seeds.backdating import spread_over_past
+from dev.seeds.backdating import backdate_records
 from dev.seeds.people import SamplePeople, get_first_unit
 from geeran.accounts.models import User
 from geeran.common.compound_time import get_compound_today
@@ -29,7 +29,7 @@ def send_quote(request_id: UUID, staff: User, assignee_name: str, cost: int, com
 
 def backdate_request(request_id: UUID, *, age_hours: int) -> None:
     request = MaintenanceRequest.objects.get(id=request_id)
-    spread_over_past([*request.timeline.all(), *request.staff_notes.all()], age_hours=age_hours)
+    backdate_records([*request.timeline.all(), *request.staff_notes.all()], age_hours=age_hours)
     request.created_at = request.timeline.earliest("created_at").created_at
     request.updated_at = request.timeline.latest("created_at").created_at
     request.preferred_date -= timedelta(hours=age_hours)

@@ -15,7 +15,7 @@ logger = logging.getLogger(__name__)
 
 TIMEOUT_SECONDS = 10
 ANDROID_CHANNEL_ID = "default"
-# How APNs and FCM say that a handle is dead.
+# How APNs and FCM say that a handle is no longer valid.
 INVALID_HANDLE_ERROR = re.compile(
     "BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|InvalidRegistration"
     "|Requested entity was not found|not a valid FCM registration token",

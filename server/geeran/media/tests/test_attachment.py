@@ -12,39 +12,39 @@ from geeran.units.tests.factories import create_owner
 
 
 @pytest.fixture
-def key(owner_client):
+def photo_key(owner_client):
     return UUID(upload_photo(owner_client))
 
 
-def test_only_the_uploader_attaches_a_key(key):
+def test_only_the_uploader_attaches_a_key(photo_key):
     with pytest.raises(RefusalError, match="unattached upload of the caller"):
-        attach_photos(user=create_owner(), keys=[key])
+        attach_photos(user=create_owner(), keys=[photo_key])
 
 
-def test_key_belongs_to_one_record(owner, key):
-    attach_photos(user=owner, keys=[key])
+def test_key_belongs_to_one_record(owner, photo_key):
+    attach_photos(user=owner, keys=[photo_key])
 
     with pytest.raises(RefusalError, match="unattached upload of the caller"):
-        attach_photos(user=owner, keys=[key])
+        attach_photos(user=owner, keys=[photo_key])
 
 
-def test_edit_keeps_the_photo_of_another_uploader(owner, key):
-    attach_photos(user=owner, keys=[key])
+def test_edit_keeps_the_photo_of_another_uploader(owner, photo_key):
+    attach_photos(user=owner, keys=[photo_key])
 
-    attach_photos(user=create_owner(), keys=[key], current_keys=[key])
+    attach_photos(user=create_owner(), keys=[photo_key], current_keys=[photo_key])
 
     assert Photo.objects.get().is_attached
 
 
-def test_edit_deletes_the_files_of_an_omitted_photo(owner, key, settings, django_capture_on_commit_callbacks):
+def test_edit_deletes_the_files_of_an_omitted_photo(owner, photo_key, settings, django_capture_on_commit_callbacks):
     with django_capture_on_commit_callbacks(execute=True):
-        attach_photos(user=owner, keys=[], current_keys=[key])
+        attach_photos(user=owner, keys=[], current_keys=[photo_key])
 
     assert (Photo.objects.count(), list_stored_files(settings)) == (0, [])
 
 
-def test_files_stay_until_the_commit(key, settings):
-    delete_photos(keys=[key])
+def test_files_stay_until_the_commit(photo_key, settings):
+    delete_photos(keys=[photo_key])
 
     assert len(list_stored_files(settings)) == 2
 
@@ -52,7 +52,7 @@ def test_files_stay_until_the_commit(key, settings):
 @pytest.mark.parametrize(
     ("age_hours", "is_attached", "expected_count"), [(167, False, 1), (169, False, 0), (169, True, 1)]
 )
-def test_unattached_photo_is_deleted_after_7_days(key, age_hours, is_attached, expected_count):
+def test_unattached_photo_is_deleted_after_7_days(photo_key, age_hours, is_attached, expected_count):
     photo = Photo.objects.get()
     Photo.objects.update(created_at=photo.created_at - timedelta(hours=age_hours), is_attached=is_attached)
 

@@ -111,7 +111,7 @@ def test_retry_waits_as_long_as_the_notification_is_old(gorush, notification, ti
     assert Notification.objects.get().push_due_at == notification.created_at + timedelta(minutes=8)
 
 
-def test_claim_of_a_dead_worker_is_delivered_later(gorush, notification, time_machine):
+def test_claim_of_a_killed_worker_is_delivered_later(gorush, notification, time_machine):
     claim_due_notifications()
 
     deliver_after(time_machine, seconds=31)

@@ -17,7 +17,7 @@ def applicant_client():
     return create_client(UserFactory(status=UserStatus.PENDING, full_name="", phone=""))
 
 
-def register(client, **overrides):
+def post_registration(client, **overrides):
     return client.post("/registrations", BODY | overrides)
 
 
@@ -30,14 +30,14 @@ def reject(staff_client, response):
 
 
 def test_registration_grants_nothing(applicant_client):
-    register(applicant_client)
+    post_registration(applicant_client)
 
     account = applicant_client.get("/me").json()
     assert (account["status"], account["units"]) == ("pending", [])
 
 
 def test_applicant_learns_nothing_about_the_unit(applicant_client, unit):
-    register(applicant_client, building=unit.building, unitNumber=unit.number)
+    post_registration(applicant_client, building=unit.building, unitNumber=unit.number)
 
     [registration] = get_results(applicant_client.get("/registrations"))
     assert not {"ownerNames", "isUnitOnRecord", "isPhoneMatching"} & registration.keys()
@@ -56,32 +56,32 @@ def test_applicant_never_receives_the_contact_on_record(applicant_client):
 
 
 def test_approval_creates_the_unit_and_opens_the_account(applicant_client, staff_client):
-    approve(staff_client, register(applicant_client))
+    approve(staff_client, post_registration(applicant_client))
 
     account = applicant_client.get("/me").json()
     assert (account["status"], account["units"][0]["label"]) == ("approved", "B7 · 12")
 
 
 def test_approval_notifies_the_applicant(applicant_client, staff_client):
-    approve(staff_client, register(applicant_client))
+    approve(staff_client, post_registration(applicant_client))
 
     assert Notification.objects.get().kind == "registration_approved"
 
 
 def test_approving_a_co_owner_notifies_the_existing_owner(applicant_client, staff_client, owner, unit):
-    approve(staff_client, register(applicant_client, building=unit.building, unitNumber=unit.number))
+    approve(staff_client, post_registration(applicant_client, building=unit.building, unitNumber=unit.number))
 
     assert Notification.objects.get(user=owner).kind == "co_owner_added"
 
 
 def test_approving_a_co_owner_keeps_owned_since(applicant_client, staff_client, unit):
-    approve(staff_client, register(applicant_client, building=unit.building, unitNumber=unit.number))
+    approve(staff_client, post_registration(applicant_client, building=unit.building, unitNumber=unit.number))
 
     assert Unit.objects.get().owned_since == unit.owned_since
 
 
 def test_decided_registration_cannot_be_decided_again(applicant_client, staff_client):
-    registration = register(applicant_client)
+    registration = post_registration(applicant_client)
     approve(staff_client, registration)
 
     assert get_refusal(reject(staff_client, registration)) == (409, "invalid_transition")
@@ -89,7 +89,7 @@ def test_decided_registration_cannot_be_decided_again(applicant_client, staff_cl
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_approvals_create_one_ownership(applicant_client, staff):
-    registration = register(applicant_client)
+    registration = post_registration(applicant_client)
     clients = [create_client(staff) for _ in range(4)]
 
     responses = run_concurrently([lambda client=client: approve(client, registration) for client in clients])
@@ -99,51 +99,54 @@ def test_concurrent_approvals_create_one_ownership(applicant_client, staff):
 
 
 def test_rejected_applicant_sees_the_reason(applicant_client, staff_client):
-    reject(staff_client, register(applicant_client))
+    reject(staff_client, post_registration(applicant_client))
 
     account = applicant_client.get("/me").json()
     assert (account["status"], account["latestRegistration"]["rejectionReason"]) == ("rejected", "No such unit")
 
 
 def test_rejected_applicant_can_resubmit(applicant_client, staff_client):
-    reject(staff_client, register(applicant_client))
+    reject(staff_client, post_registration(applicant_client))
 
-    register(applicant_client, unitNumber="13")
+    post_registration(applicant_client, unitNumber="13")
 
     assert applicant_client.get("/me").json()["status"] == "pending"
 
 
 def test_pending_applicant_corrects_the_registration(applicant_client):
-    register(applicant_client)
-    register(applicant_client, unitNumber="13")
+    post_registration(applicant_client)
+    post_registration(applicant_client, unitNumber="13")
 
     assert [entry["unitNumber"] for entry in get_results(applicant_client.get("/registrations"))] == ["13"]
 
 
 def test_disabled_user_cannot_register():
-    assert get_refusal(register(create_client(UserFactory(status=UserStatus.DISABLED)))) == (403, "pending")
+    assert get_refusal(post_registration(create_client(UserFactory(status=UserStatus.DISABLED)))) == (403, "pending")
 
 
 def test_owner_stays_approved_when_a_further_unit_is_rejected(owner_client, staff_client):
-    reject(staff_client, register(owner_client))
+    reject(staff_client, post_registration(owner_client))
 
     assert owner_client.get("/me").json()["status"] == "approved"
 
 
 def test_owner_cannot_register_an_owned_unit(owner_client, unit):
-    assert get_refusal(register(owner_client, building=unit.building, unitNumber=unit.number)) == (409, "already_owner")
+    assert get_refusal(post_registration(owner_client, building=unit.building, unitNumber=unit.number)) == (
+        409,
+        "already_owner",
+    )
 
 
 def test_owner_cannot_register_a_further_unit_twice(owner_client):
-    register(owner_client)
+    post_registration(owner_client)
 
-    assert get_refusal(register(owner_client)) == (409, "registration_pending")
+    assert get_refusal(post_registration(owner_client)) == (409, "registration_pending")
 
 
 def test_owner_has_at_most_ten_pending_registrations(owner, owner_client):
     RegistrationFactory.create_batch(10, user=owner, building="C1")
 
-    assert get_refusal(register(owner_client)) == (409, "too_many_registrations")
+    assert get_refusal(post_registration(owner_client)) == (409, "too_many_registrations")
 
 
 def test_disabled_staff_see_no_registrations():
@@ -172,14 +175,14 @@ def test_staff_see_the_unit_with_its_contact_on_record(applicant_client, staff_c
 )
 def test_staff_see_whether_the_phone_matches(applicant_client, staff_client, contact_phone, expected):
     UnitFactory(building="B7", number="12", contact_phone=contact_phone)
-    register(applicant_client)
+    post_registration(applicant_client)
 
     assert get_results(staff_client.get("/registrations"))[0]["isPhoneMatching"] is expected
 
 
 @pytest.mark.parametrize("search", ["اسامه", "أُسامة", "0100 555", "b7 · ١٢"])
 def test_search_ignores_spelling_variants(applicant_client, staff_client, search):
-    register(applicant_client, fullName="أسامة حسن")
+    post_registration(applicant_client, fullName="أسامة حسن")
     RegistrationFactory(building="C1")
 
     results = get_results(staff_client.get("/registrations", {"search": search}))
