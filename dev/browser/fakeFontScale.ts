@@ -7,8 +7,8 @@ interface ForwardRefComponent {
   render(props: TextProps, ref: Ref<unknown>): ReactNode;
 }
 
-/** A phone breaks a word that is wider than its line. A browser lets it overflow. */
-const SHRINKABLE_STYLE = { minWidth: 0 };
+/** A phone's layout defaults, which decide what happens to text that does not fit. A browser's differ. */
+const PHONE_TEXT_DEFAULTS: TextStyle = { minWidth: 0, maxWidth: '100%', flexShrink: 0 };
 
 function getScaledStyle({ style, allowFontScaling, maxFontSizeMultiplier }: TextProps, fontScale: number): TextStyle {
   if (allowFontScaling === false) return {};
@@ -22,7 +22,7 @@ export function installFakeFontScale(fontScale: number): void {
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;
     component.render = (props, ref) =>
-      render({ ...props, style: [SHRINKABLE_STYLE, props.style, getScaledStyle(props, fontScale)] }, ref);
+      render({ ...props, style: [PHONE_TEXT_DEFAULTS, props.style, getScaledStyle(props, fontScale)] }, ref);
   }
 
   const reportFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });

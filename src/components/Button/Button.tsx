@@ -2,6 +2,7 @@ import { use } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { t } from '@/i18n';
 import { brand, COMPACT_FONT_SCALE_LIMIT, type Palette, radius, sizes, spacing, useAppTheme } from '@/theme';
 
@@ -50,6 +51,7 @@ export function Button({
 }: ButtonProps) {
   const colors = getVariants(useAppTheme().palette)[variant];
   const isInTitleBar = use(IsInTitleBarContext);
+  const hasLargeLabel = useHasLargeText() && !isInTitleBar;
   const surface = {
     minHeight: isCompact ? sizes.touchTarget : sizes.control,
     backgroundColor: colors.fill,
@@ -65,13 +67,13 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={() => !isBusy && onPress()}
-      style={[styles.button, surface, isDisabled && styles.disabled, style]}
+      style={[styles.button, surface, hasLargeLabel && styles.largeLabel, isDisabled && styles.disabled, style]}
     >
       <Row gap="sm" style={layoutStyles.centered}>
         {isBusy ? (
           <ActivityIndicator aria-label={t('common.loading')} size={sizes.buttonIcon} color={colors.label} />
         ) : (
-          icon && <Icon name={icon} size={sizes.buttonIcon} color={colors.label} />
+          icon && !hasLargeLabel && <Icon name={icon} size={sizes.buttonIcon} color={colors.label} />
         )}
         <AppText
           variant={isCompact ? 'label' : 'row'}
@@ -95,5 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
+  // Two buttons in a row share it, so that neither label breaks inside a word.
+  largeLabel: { minWidth: '45%', flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

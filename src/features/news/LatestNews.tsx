@@ -34,4 +34,4 @@ export function LatestNews() {
 }
 
 // The label lines up with the gutter, and the touch target keeps its size.
-const styles = StyleSheet.create({ link: { marginVertical: -spacing.md, marginHorizontal: -spacing.lg } });
+const styles = StyleSheet.create({ link: { minWidth: 0, marginVertical: -spacing.md, marginHorizontal: -spacing.lg } });
