@@ -35,7 +35,7 @@ export function TitleBar({ title, hasBackButton = true, trailing }: TitleBarProp
   return (
     <Column gap="sm" style={[styles.bar, { paddingTop, backgroundColor: useBandColor() }]}>
       <Row style={hasLargeText && styles.wrappingRow}>
-        <Row style={styles.heading}>
+        <Row isFlexible={!hasLargeText} style={styles.heading}>
           {hasBackButton && (
             <RoundButton icon="arrow-back" variant="onBand" label={t('common.back')} onPress={goBack} />
           )}
