@@ -52,6 +52,8 @@ export function Button({
   const colors = getVariants(useAppTheme().palette)[variant];
   const isInTitleBar = use(IsInTitleBarContext);
   const hasLargeLabel = useHasLargeText() && !isInTitleBar;
+  // A single word cannot wrap, so it takes the padding, and then shrinks if it still does not fit.
+  const isLargeWord = hasLargeLabel && !label.includes(' ');
   const surface = {
     minHeight: isCompact ? sizes.touchTarget : sizes.control,
     backgroundColor: colors.fill,
@@ -67,7 +69,14 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={() => !isBusy && onPress()}
-      style={[styles.button, surface, hasLargeLabel && styles.largeLabel, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        surface,
+        hasLargeLabel && styles.largeLabel,
+        isLargeWord && styles.largeWord,
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       <Row gap="sm" style={layoutStyles.centered}>
         {isBusy ? (
@@ -79,6 +88,8 @@ export function Button({
           variant={isCompact ? 'label' : 'row'}
           color={colors.label}
           isCentered
+          numberOfLines={isLargeWord ? 1 : undefined}
+          adjustsFontSizeToFit={isLargeWord}
           maxFontSizeMultiplier={isInTitleBar ? COMPACT_FONT_SCALE_LIMIT : undefined}
           style={layoutStyles.shrinkable}
         >
@@ -99,5 +110,6 @@ const styles = StyleSheet.create({
   },
   // Two buttons in a row share it, so that neither label breaks inside a word.
   largeLabel: { minWidth: '45%', flexShrink: 1 },
+  largeWord: { paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.4 },
 });

@@ -43,7 +43,7 @@ export function TitleBar({ title, hasBackButton = true, trailing }: TitleBarProp
             variant="title"
             role="heading"
             color={brand.white}
-            numberOfLines={2}
+            numberOfLines={hasLargeText ? 3 : 2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             style={layoutStyles.shrinkable}
           >

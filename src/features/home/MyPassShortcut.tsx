@@ -19,7 +19,7 @@ export function MyPassShortcut() {
         borderless
         role="button"
         onPress={() => router.push('/my-pass')}
-        style={[styles.passButton, !isStacked && layoutStyles.flexible]}
+        style={[styles.passButton, !isStacked && styles.inlinePassButton]}
       >
         <Row>
           <View style={[layoutStyles.centered, styles.tile]}>
@@ -52,10 +52,11 @@ const styles = StyleSheet.create({
   inlineCard: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.lg },
   passButton: {
     paddingStart: spacing.lg,
-    paddingEnd: spacing.xs,
+    paddingEnd: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
   },
+  inlinePassButton: { flex: 1, paddingEnd: spacing.xs },
   stackedInvite: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
   tile: {
     width: sizes.touchTarget,
