@@ -24,6 +24,7 @@ export const fakeDisplay: Display = {
     console.info('Display: full brightness');
     return async () => console.info('Display: restored');
   },
+  setNativeTheme: (theme) => console.info(`Display: ${theme} theme`),
 };
 
 export const fakeHaptics: Haptics = { playSignal: async (signal) => console.info(`Haptics: ${signal}`) };

@@ -31,7 +31,7 @@ export function createFakeServices() {
       },
     },
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
-    display: { brightenScreen: jest.fn(async () => async () => undefined) },
+    display: { brightenScreen: jest.fn(async () => async () => undefined), setNativeTheme: jest.fn() },
     haptics: { playSignal: jest.fn(async () => undefined) },
     links: { openDialer: jest.fn(async () => undefined), openSettings: jest.fn(async () => undefined) },
     locale: {

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,7 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { renderPaperIcon } from '@/components/Icon/Icon';
-import { RuntimeContext } from '@/hooks/useRuntime';
+import { RuntimeContext, useServices } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/redux/store';
 import { createAppTheme } from '@/theme';
 
@@ -19,6 +19,9 @@ function ThemedPaperProvider({ children }: PropsWithChildren) {
   const preference = useAppSelector((state) => state.preferences.theme);
   const phoneScheme = useColorScheme();
   const theme = createAppTheme((preference === 'system' ? phoneScheme : preference) === 'dark');
+  const { display } = useServices();
+
+  useEffect(() => display.setNativeTheme(preference), [display, preference]);
 
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>

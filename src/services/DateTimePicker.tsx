@@ -1,13 +1,13 @@
-import NativePicker from '@react-native-community/datetimepicker';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { type ComponentType, useState } from 'react';
+import { type ComponentType, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { getLanguage, t } from '@/i18n';
 import { useAppTheme } from '@/theme';
-import type { WallTime } from '@/utils/compoundTime';
+import { DATE_FORMAT, type WallTime } from '@/utils/compoundTime';
 
 export interface DateTimePickerProps {
   title: string;
@@ -22,32 +22,59 @@ export interface DateTimePickerProps {
 /** Open while it is mounted. */
 export type DateTimePickerComponent = ComponentType<DateTimePickerProps>;
 
-export function DeviceDateTimePicker({ title, mode, value, minimum, maximum, onPick, onCancel }: DateTimePickerProps) {
+/** A WallTime is in UTC mode, so a picker in this zone shows the compound's clock in any phone zone. */
+const WALL_TIME_ZONE = 'UTC';
+
+/** Noon, because a clock change can skip midnight. */
+function convertToPhoneNoon(day: WallTime): Date {
+  return new Date(day.year(), day.month(), day.date(), 12);
+}
+
+/** Opens the dialog once. The library's component reopens it when a prop changes, which discards the selection. */
+function AndroidPicker({ mode, value, minimum, maximum, onPick, onCancel }: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    if (mode === 'time') {
+      DateTimePickerAndroid.open({
+        mode,
+        value: value.toDate(),
+        timeZoneName: WALL_TIME_ZONE,
+        is24Hour: true,
+        onValueChange: (_, date) => onPick(dayjs.utc(date)),
+        onDismiss: onCancel,
+      });
+    } else {
+      // The calendar reads its limits in the phone's zone, whatever timeZoneName is.
+      DateTimePickerAndroid.open({
+        mode,
+        value: convertToPhoneNoon(value),
+        minimumDate: minimum && convertToPhoneNoon(minimum),
+        maximumDate: maximum && convertToPhoneNoon(maximum),
+        onValueChange: (_, date) => onPick(dayjs.utc(dayjs(date).format(DATE_FORMAT))),
+        onDismiss: onCancel,
+      });
+    }
+  });
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+function IosPicker({ title, mode, value, minimum, maximum, onPick, onCancel }: DateTimePickerProps) {
   const { dark } = useAppTheme();
   const [selection, setSelection] = useState(value);
-  // A WallTime is in UTC mode, so a UTC picker shows the compound's clock in any phone zone.
-  const sharedProps = {
-    mode,
-    value: selection.toDate(),
-    minimumDate: minimum?.toDate(),
-    maximumDate: maximum?.toDate(),
-    timeZoneName: 'UTC',
-  };
 
-  if (Platform.OS === 'android') {
-    return (
-      <NativePicker
-        {...sharedProps}
-        is24Hour
-        onValueChange={(_, date) => onPick(dayjs.utc(date))}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
     <Sheet title={title} onClose={onCancel}>
       <NativePicker
-        {...sharedProps}
+        mode={mode}
+        value={selection.toDate()}
+        minimumDate={minimum?.toDate()}
+        maximumDate={maximum?.toDate()}
+        timeZoneName={WALL_TIME_ZONE}
         display={mode === 'date' ? 'inline' : 'spinner'}
         locale={getLanguage()}
         themeVariant={dark ? 'dark' : 'light'}
@@ -57,3 +84,5 @@ export function DeviceDateTimePicker({ title, mode, value, minimum, maximum, onP
     </Sheet>
   );
 }
+
+export const DeviceDateTimePicker: DateTimePickerComponent = Platform.OS === 'android' ? AndroidPicker : IosPicker;

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface Connectivity {
   /** Calls `listener` with the current state and on each change. Returns the function that unsubscribes. */
@@ -12,6 +13,10 @@ export function createDeviceConnectivity(apiUrl: string): Connectivity {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.status === 200,
     useNativeReachability: false,
+  });
+  // iOS reports no change that happened while the app was in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
   });
   return {
     // Null means not yet known, and must not block requests.

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
@@ -7,7 +8,7 @@ import { deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { I18nManager, Platform, Share, type View } from 'react-native';
+import { Appearance, AppState, I18nManager, Platform, Share, type View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { releaseCapture } from 'react-native-view-shot';
 
@@ -16,7 +17,7 @@ import { createAppTheme } from '@/theme';
 import { parseWallTime } from '@/utils/compoundTime';
 
 import { createDeviceConnectivity } from './connectivity';
-import { DeviceDateTimePicker } from './DateTimePicker';
+import { type DateTimePickerProps, DeviceDateTimePicker } from './DateTimePicker';
 import { deviceDisplay } from './display';
 import { deviceHaptics } from './haptics';
 import { deviceLinks } from './links';
@@ -25,12 +26,17 @@ import { deviceScanner } from './scanner';
 import { deviceSharing } from './sharing';
 import { deviceTokenStorage } from './tokenStorage';
 
-jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'NativePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('expo-brightness');
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', Camera: { getCameraPermissionsAsync: jest.fn() } }));
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 jest.mock('expo-linking');
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('expo-secure-store');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock(
@@ -60,6 +66,22 @@ test.each([
   jest.mocked(NetInfo.addEventListener).mock.calls[0][0](state);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('the network state is read again on returning to the app', () => {
+  createDeviceConnectivity('');
+
+  jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
+test('the system theme removes the override of the native theme', () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  deviceDisplay.setNativeTheme('system');
+
+  expect(setColorScheme).toHaveBeenCalledWith('unspecified');
 });
 
 test('the token is saved in the keychain of this device only', async () => {
@@ -141,24 +163,49 @@ test('the camera reports the text of a QR code', () => {
   expect(onCode).toHaveBeenCalledWith('payload');
 });
 
-test("the picker returns the compound's clock reading", () => {
-  const onPick = jest.fn();
-  render(
-    <PaperProvider theme={createAppTheme(false)}>
-      <OverlayHost>
-        <DeviceDateTimePicker
-          title="From"
-          mode="time"
-          value={parseWallTime('2027-01-10T18:00')}
-          onPick={onPick}
-          onCancel={jest.fn()}
-        />
-      </OverlayHost>
-    </PaperProvider>,
-  );
+describe('the picker', () => {
+  const value = parseWallTime('2027-01-10T18:00');
 
-  fireEvent(screen.UNSAFE_getByProps({ timeZoneName: 'UTC' }), 'valueChange', {}, new Date('2027-01-10T20:30:00Z'));
-  if (isIos) fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  function renderPicker(props: Pick<DateTimePickerProps, 'mode'>) {
+    const onPick = jest.fn();
+    const buildTree = () => (
+      <PaperProvider theme={createAppTheme(false)}>
+        <OverlayHost>
+          <DeviceDateTimePicker {...props} title="From" value={value} onPick={onPick} onCancel={jest.fn()} />
+        </OverlayHost>
+      </PaperProvider>
+    );
+    render(buildTree());
+    return { onPick, rerenderPicker: () => screen.rerender(buildTree()) };
+  }
 
-  expect(onPick.mock.calls[0][0].format('HH:mm')).toBe('20:30');
+  const getAndroidDialog = () => jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
+
+  function chooseDate(date: Date) {
+    if (!isIos) return getAndroidDialog().onValueChange({}, date);
+    fireEvent(screen.UNSAFE_getByProps({ timeZoneName: 'UTC' }), 'valueChange', {}, date);
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  }
+
+  test("returns the compound's clock reading", () => {
+    const { onPick } = renderPicker({ mode: 'time' });
+
+    chooseDate(new Date('2027-01-10T20:30:00Z'));
+
+    expect(onPick.mock.calls[0][0].format('HH:mm')).toBe('20:30');
+  });
+
+  test('returns the chosen day', () => {
+    const { onPick } = renderPicker({ mode: 'date' });
+
+    chooseDate(isIos ? new Date('2027-01-15T18:00:00Z') : new Date(2027, 0, 15, 12));
+
+    expect(onPick.mock.calls[0][0].format('YYYY-MM-DD')).toBe('2027-01-15');
+  });
+
+  test("opens Android's dialog once, however often its props change", () => {
+    renderPicker({ mode: 'date' }).rerenderPicker();
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  });
 });

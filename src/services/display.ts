@@ -1,10 +1,12 @@
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 export interface Display {
   /** Sets full brightness and keeps the screen awake. Resolves to the function that undoes both. */
   brightenScreen(): Promise<() => Promise<void>>;
+  /** Sets the theme of what the system draws, such as pickers. */
+  setNativeTheme(theme: 'system' | 'light' | 'dark'): void;
 }
 
 export const deviceDisplay: Display = {
@@ -19,4 +21,5 @@ export const deviceDisplay: Display = {
         : Brightness.setBrightnessAsync(earlierBrightness));
     };
   },
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };
