@@ -17,7 +17,7 @@ export class ApiError extends Error {
     super(`The request failed with code ${code}.`);
   }
 
-  /** True when the server gave no verdict, so the same request may succeed later. */
+  /** True for a network failure or a 5xx status, after which the same request may succeed later. */
   get isTransient(): boolean {
     return this.status === undefined || this.status >= 500;
   }

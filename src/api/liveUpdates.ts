@@ -9,7 +9,7 @@ interface LiveUpdateHandlers {
   onGap(): void;
 }
 
-/** Keeps a socket open, reconnecting with backoff. Returns the function that closes it for good. */
+/** Keeps a socket open, reconnecting with backoff. Returns the function that closes it and stops reconnecting. */
 export function listenForChanges(socketUrl: string, { onChange, onGap }: LiveUpdateHandlers): () => void {
   let socket: WebSocket;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;

@@ -28,6 +28,9 @@ export function AppLoader({ services, children }: PropsWithChildren<{ services: 
     void loadApp(services).then(setApp).finally(SplashScreen.hide);
   }, [services]);
 
+  // Android can recreate the activity, and with it this component, inside one JavaScript runtime.
+  useEffect(() => (typeof app === 'object' ? app.stopPersisting : undefined), [app]);
+
   if (app === 'loading') return null;
   if (app === 'failed') return <StartFailure onRetry={services.locale.restartApp} />;
   return <AppProviders app={app}>{children}</AppProviders>;

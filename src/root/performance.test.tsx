@@ -26,7 +26,7 @@ async function listTextsRenderedDuring(action: () => Promise<void>): Promise<str
   return [...new Set<string>(mockRenderedTexts.mock.calls.flat())];
 }
 
-async function restartWithoutAnswers(path: string) {
+async function restartWithPendingResponses(path: string) {
   const app = createTestApp();
   app.api.news.announcements.push(buildAnnouncement());
   await app.open(path);
@@ -37,7 +37,7 @@ async function restartWithoutAnswers(path: string) {
 }
 
 test('launch makes five requests, none of which waits for another', async () => {
-  const { api } = await restartWithoutAnswers('/');
+  const { api } = await restartWithPendingResponses('/');
 
   expect(api.requests.map(({ route }) => route).sort()).toEqual([
     'GET /announcements',
@@ -48,14 +48,14 @@ test('launch makes five requests, none of which waits for another', async () => 
   ]);
 });
 
-test('Services draws from the cache before any answer', async () => {
-  await restartWithoutAnswers('/');
+test('Services draws from the cache before any response', async () => {
+  await restartWithPendingResponses('/');
 
   expect(screen.getByText('Water off on Friday')).toBeOnTheScreen();
 });
 
-test('My pass draws from the cache before any answer', async () => {
-  await restartWithoutAnswers('/my-pass');
+test('My pass draws from the cache before any response', async () => {
+  await restartWithPendingResponses('/my-pass');
 
   expect(screen.getByLabelText('QR code')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
+import { router } from 'expo-router';
 import { Text } from 'react-native';
 
 import { buildFacility } from '../../dev/api/resources/facilities';
@@ -110,6 +111,16 @@ test('choosing Arabic restarts the app right to left and in Arabic', async () =>
   expect(await screen.findByText(/مساء الخير/)).toBeOnTheScreen();
 });
 
+test("a change of the phone's language changes the app's", async () => {
+  const app = createTestApp();
+  await app.open();
+
+  app.phone.language = 'ar';
+  await app.restart();
+
+  expect(await screen.findByText(/مساء الخير/)).toBeOnTheScreen();
+});
+
 test("the phone's language is saved to the account", async () => {
   const app = createTestApp();
   app.phone.language = 'ar';
@@ -117,6 +128,16 @@ test("the phone's language is saved to the account", async () => {
   await app.open();
 
   expect(app.api.account.me.language).toBe('ar');
+});
+
+test('a sheet does not cover a screen that opens after it', async () => {
+  await createTestApp().open('/more');
+  await pressButton(/Language/);
+
+  act(() => router.push('/emergency'));
+  await advanceTime(50);
+
+  expect(screen.getByRole('heading', { name: 'Emergency' })).toBeOnTheScreen();
 });
 
 describe('starting', () => {

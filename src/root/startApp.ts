@@ -7,7 +7,7 @@ import { configureClient, setSessionToken } from '@/api/client';
 import { ACCOUNT_KEY } from '@/hooks/queries/account';
 import type { Runtime } from '@/hooks/useRuntime';
 import { initializeLanguage, type Language, t } from '@/i18n';
-import { saveLanguage } from '@/redux/slices/preferences';
+import { saveLanguage, savePhoneLanguage } from '@/redux/slices/preferences';
 import { markSignedIn, markSignedOut } from '@/redux/slices/session';
 import { type AppStore, createAppStore } from '@/redux/store';
 import type { Services } from '@/services/types';
@@ -67,13 +67,15 @@ export async function startApp(services: Services): Promise<StartedApp> {
     ]);
   }
 
-  const { preferences, session } = store.getState();
-  const language = preferences.language ?? locale.getPhoneLanguage();
-  if (preferences.language === null) {
-    await storeLanguage(language);
-    if (locale.isLayoutRtl() !== (language === 'ar')) await locale.restartApp();
+  // The later choice wins, whether it was made in the app or in the phone's settings.
+  const phoneLanguage = locale.getPhoneLanguage();
+  if (phoneLanguage !== store.getState().preferences.phoneLanguage) {
+    store.dispatch(savePhoneLanguage(phoneLanguage));
+    await storeLanguage(phoneLanguage);
+    if (locale.isLayoutRtl() !== (phoneLanguage === 'ar')) await locale.restartApp();
   }
-  await initializeLanguage(language);
+  const { preferences, session } = store.getState();
+  await initializeLanguage(preferences.language);
 
   setSessionToken(storedToken);
   // The iOS keychain survives a reinstall, and the store does not: a token without its session is stale.

@@ -3,6 +3,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { t } from '@/i18n';
+
 import { Icon, type IconName } from '../Icon/Icon';
 
 import { BareInput } from './BareInput';
@@ -72,6 +74,8 @@ export function TextField<Values extends FieldValues>({
             onBlur();
           }}
           returnKeyType={onSubmit ? 'done' : 'next'}
+          submitBehavior={onSubmit ? 'blurAndSubmit' : 'submit'}
+          inputAccessoryViewButtonLabel={t(onSubmit ? 'common.done' : 'common.next')}
           onSubmitEditing={() => (onSubmit ? onSubmit() : KeyboardController.setFocusTo('next'))}
           {...kindProps}
           {...inputProps}

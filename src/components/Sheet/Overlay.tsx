@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,8 +17,7 @@ interface OverlayProps {
   onClose(): void;
 }
 
-/** A modal layer above the screens and below toasts. Android's back button and the backdrop close it. */
-export function Overlay({ label, placement, onClose, children }: PropsWithChildren<OverlayProps>) {
+function VisibleOverlay({ label, placement, onClose, children }: PropsWithChildren<OverlayProps>) {
   const closeOverlay = useEffectEvent(onClose);
   const { isCovered } = useOverlayStackEntry();
 
@@ -41,8 +41,8 @@ export function Overlay({ label, placement, onClose, children }: PropsWithChildr
           onAccessibilityEscape={onClose}
           style={styles.dialog}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <KeyboardAvoidingView behavior="padding" style={[styles.content, { justifyContent: placement }]}>
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
             {children}
           </KeyboardAvoidingView>
         </View>
@@ -51,8 +51,14 @@ export function Overlay({ label, placement, onClose, children }: PropsWithChildr
   );
 }
 
+/** A modal layer above the screens and below toasts. Android's back button and the backdrop close it. */
+export function Overlay(props: PropsWithChildren<OverlayProps>) {
+  // A portal would otherwise also cover a screen that opens later, such as the record of a tapped push.
+  return useIsFocused() ? <VisibleOverlay {...props} /> : null;
+}
+
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: brand.backdrop },
   dialog: { flex: 1 },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1 },
 });

@@ -5,13 +5,14 @@ import type { Language } from '@/i18n';
 export type ThemePreference = 'system' | 'light' | 'dark';
 
 interface PreferencesState {
-  /** Null until the first launch has read the phone's language. */
-  language: Language | null;
+  language: Language;
+  /** The phone's language at the last launch. Null before the first. */
+  phoneLanguage: Language | null;
   theme: ThemePreference;
   hasAskedForPush: boolean;
 }
 
-const initialState: PreferencesState = { language: null, theme: 'system', hasAskedForPush: false };
+const initialState: PreferencesState = { language: 'en', phoneLanguage: null, theme: 'system', hasAskedForPush: false };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -19,6 +20,9 @@ export const preferencesSlice = createSlice({
   reducers: {
     saveLanguage: (state, action: PayloadAction<Language>) => {
       state.language = action.payload;
+    },
+    savePhoneLanguage: (state, action: PayloadAction<Language>) => {
+      state.phoneLanguage = action.payload;
     },
     markPushAsked: (state) => {
       state.hasAskedForPush = true;
@@ -29,4 +33,4 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { markPushAsked, saveLanguage, saveTheme } = preferencesSlice.actions;
+export const { markPushAsked, saveLanguage, savePhoneLanguage, saveTheme } = preferencesSlice.actions;
