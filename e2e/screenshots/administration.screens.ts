@@ -68,6 +68,12 @@ captureStaffScreen('person-disable', {
 captureStaffScreen('units', { path: '/staff/units' });
 captureStaffScreen('units-empty', { path: '/staff/units', beforeLoad: emptyList('/units') });
 captureStaffScreen('unit', { path: async (token) => (await findUnit(token, 'Mona Adel')).path });
+captureStaffScreen('unit-sold', {
+  async path(token) {
+    const { results } = await callApi(token, 'GET /units?search=Hany');
+    return `/staff/units/${results[0].id}?buyerName=Youssef%20Magdy`;
+  },
+});
 captureStaffScreen('unit-edit', { path: findEditorPath });
 captureStaffScreen('unit-edit-duplicate', {
   path: findEditorPath,
@@ -99,6 +105,10 @@ captureStaffScreen('gate-log-error', { path: '/staff/gate-log', beforeLoad: brea
 captureStaffScreen('gate-log-dates', {
   path: '/staff/gate-log',
   prepare: (page, { guard }) => getButton(page, guard.records.dates).click(),
+});
+captureStaffScreen('gate-log-direction', {
+  path: '/staff/gate-log',
+  prepare: (page, { guard }) => getButton(page, guard.records.direction).click(),
 });
 captureStaffScreen('gate-log-units', {
   path: '/staff/gate-log',

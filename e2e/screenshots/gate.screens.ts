@@ -60,6 +60,16 @@ captureScreen('my-pass', { login: 'owner', path: '/my-pass' });
 captureScreen('my-pass-error', { login: 'owner', path: '/my-pass', beforeLoad: breakRoute('/passes/owner', 'fail') });
 captureScreen('permit-form', { login: 'coOwner', path: '/permits/new' });
 captureScreen('permit', { login: 'owner', path: findPermitPath('Karim Fathy') });
+captureScreen('permit-until-midnight', {
+  login: async () => (await createOwner()).token,
+  path: '/permits/new',
+  async prepare(page, { gate }) {
+    await getField(page, gate.permits.visitorName).fill('Karim Fathy');
+    await page.getByRole('radio', { name: gate.permits.presets.tomorrow }).click();
+    await getButton(page, gate.permits.create).click();
+    await page.getByText(gate.permits.repeat).scrollIntoViewIfNeeded();
+  },
+});
 captureScreen('permit-used', { login: 'owner', path: findPermitPath('Salma Nour') });
 captureScreen('permit-revoke', {
   login: 'owner',

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText/AppText';
 import { Button } from '@/components/Button/Button';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { t } from '@/i18n';
-import { formatPhone, isolateLtr, isolateName } from '@/utils/text';
+import { isolateLtr, isolateName } from '@/utils/text';
 
 import { ContactOnRecord } from './ContactOnRecord';
 import { formatOwnerNames } from './RegistrationCard';
@@ -23,7 +23,6 @@ export function ApprovalSheet({ registration, warning, onConfirm, onClose }: App
   const message = t(`staff.registrations.${warning}Message`, {
     unit: isolateLtr(registration.unitLabel),
     name: isolateName(fullName),
-    phone: formatPhone(registration.phone),
     names: formatOwnerNames(registration),
   });
 

@@ -34,7 +34,7 @@ export const staff = defineMessages(
       backToApprove: 'Back to approve {{name}}',
       otherPhoneTitle: 'Approve with a different phone?',
       otherPhoneMessage:
-        '{{name}} signed up with {{phone}}, which is not the phone on record for {{unit}}. Call the contact before you approve.',
+        'The phone of {{name}} is not the one on record for {{unit}}. Call the contact before you approve.',
       otherPhoneConfirm: 'Approve anyway',
       newUnitTitle: 'Add a new unit?',
       newUnitMessage: '{{unit}} is not in the compound’s records. Approving {{name}} creates it.',
@@ -85,7 +85,7 @@ export const staff = defineMessages(
       backToApprove: 'الرجوع للموافقة على {{name}}',
       otherPhoneTitle: 'الموافقة رغم اختلاف الهاتف؟',
       otherPhoneMessage:
-        'الرقم في طلب {{name}} هو {{phone}}، وليس الرقم المسجّل للوحدة {{unit}}. اتصل بصاحب الرقم المسجّل قبل الموافقة.',
+        'الرقم في طلب {{name}} يختلف عن الرقم المسجّل للوحدة {{unit}}. اتصل بصاحب الرقم المسجّل قبل الموافقة.',
       otherPhoneConfirm: 'موافقة رغم ذلك',
       newUnitTitle: 'إضافة وحدة جديدة؟',
       newUnitMessage: 'الوحدة {{unit}} ليست في سجلات الكمبوند. الموافقة على {{name}} تضيفها.',
