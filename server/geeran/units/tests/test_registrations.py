@@ -47,7 +47,7 @@ def test_applicant_never_receives_the_contact_on_record(applicant_client):
     UnitFactory(building="B7", number="12", contact_name="Hany Lotfy", contact_phone="+201005550105")
 
     registrations = [
-        register(applicant_client).json(),
+        post_registration(applicant_client).json(),
         *get_results(applicant_client.get("/registrations")),
         applicant_client.get("/me").json()["latestRegistration"],
     ]
@@ -163,7 +163,7 @@ def test_staff_see_the_current_owners(staff_client, owner, unit):
 
 def test_staff_see_the_unit_with_its_contact_on_record(applicant_client, staff_client):
     unit = UnitFactory(building="B7", number="12", contact_name="Hany Lotfy", contact_phone="+201005550105")
-    register(applicant_client)
+    post_registration(applicant_client)
 
     [registration] = get_results(staff_client.get("/registrations"))
 
