@@ -27,7 +27,7 @@ export function drawMap(
   const height = area.rowCount * baseTileSize;
   const metersPerPoint = getMetersPerPoint(gate.latitude, zoom);
 
-  function project(coordinate: Coordinate) {
+  function projectToPixels(coordinate: Coordinate) {
     const { x, y } = projectCoordinate(coordinate, zoom);
     return { x: x - area.x * baseTileSize, y: y - area.y * baseTileSize };
   }
@@ -35,7 +35,7 @@ export function drawMap(
   function drawFeatures(shape: MapFeature['shape'], selectors: string[], attributes: string): string {
     const formatPath = (path: Coordinate[]) =>
       `M${path
-        .map(project)
+        .map(projectToPixels)
         .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
         .join('L')}${shape === 'line' ? '' : 'Z'}`;
     const elements = features
@@ -76,7 +76,7 @@ export function drawMap(
       ['building'],
       `fill="${colors.building}" stroke="${colors.buildingEdge}" stroke-width="${0.9 / metersPerPoint}"`,
     ),
-    drawLabels(features, gate, { zoom, theme, project }),
+    drawLabels(features, gate, { zoom, theme, projectToPixels }),
   ];
   const size = `width="${width * TILE_PIXEL_RATIO}" height="${height * TILE_PIXEL_RATIO}" viewBox="0 0 ${width} ${height}"`;
   const defaults = 'fill="none" fill-rule="evenodd" stroke-linecap="round" stroke-linejoin="round"';

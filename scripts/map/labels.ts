@@ -16,7 +16,7 @@ interface Label extends Point {
 export interface LabelContext {
   zoom: number;
   theme: MapTheme;
-  project(coordinate: Coordinate): Point;
+  projectToPixels(coordinate: Coordinate): Point;
 }
 
 const FONT_SIZE = 10.5;
@@ -55,11 +55,11 @@ function createIconLabel({ x, y }: Point, category: PlaceCategory, names: string
 }
 
 /** One candidate on the middle of each segment that is long enough, longest first. */
-function createRoadLabels(feature: MapFeature, { project, theme: { colors } }: LabelContext): Label[] {
+function createRoadLabels(feature: MapFeature, { projectToPixels, theme: { colors } }: LabelContext): Label[] {
   const text = listNames(feature).join(' · ');
   const textWidth = text.length * CHARACTER_WIDTH;
   return feature.paths
-    .map((path) => path.map(project))
+    .map((path) => path.map(projectToPixels))
     .flatMap((points) => points.slice(1).map((end, index) => ({ start: points[index]!, end })))
     .map(({ start, end }) => ({ start, end, length: Math.hypot(end.x - start.x, end.y - start.y) }))
     .filter(({ length }) => length > textWidth)
@@ -83,8 +83,8 @@ function listCandidates(feature: MapFeature, context: LabelContext): Label[] {
   if (names.length === 0) return [];
   if (feature.shape === 'line') return feature.tags.highway ? createRoadLabels(feature, context) : [];
 
-  const { zoom, theme, project } = context;
-  const center = project(getCenter(feature));
+  const { zoom, theme, projectToPixels } = context;
+  const center = projectToPixels(getCenter(feature));
   const category = getCategory(feature);
   if (category === 'building') {
     const text = feature.tags.ref ?? names[0]!;
@@ -109,7 +109,7 @@ function getLabelRank(feature: MapFeature): number {
 }
 
 export function drawLabels(features: MapFeature[], gate: Coordinate, context: LabelContext): string {
-  const { x, y } = context.project(gate);
+  const { x, y } = context.projectToPixels(gate);
   const labels: Label[] = [{ ...GATE_MARKER_SIZE, x, y: y + GATE_MARKER_SIZE.offsetY, svg: '' }];
   for (const feature of [...features].sort((first, second) => getLabelRank(first) - getLabelRank(second))) {
     const label = listCandidates(feature, context).find((candidate) =>

@@ -1,4 +1,4 @@
-/** Checks that save a round trip. The server normalizes and has the last word. */
+/** Checks that save a round trip. The server normalizes each value and validates it again. */
 import * as z from 'zod/mini';
 
 import { t } from '@/i18n';

@@ -2,13 +2,12 @@ import { useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
-import { radius, sizes, spacing, useAppTheme } from '@/theme';
+import { radius, spacing, useAppTheme } from '@/theme';
 
-import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import type { IconName } from '../Icon/Icon';
-import { IconTile } from '../IconTile/IconTile';
-import { Column, layoutStyles } from '../Layout/Layout';
+import { IconMessage } from '../IconMessage/IconMessage';
+import { Column } from '../Layout/Layout';
 import { Overlay } from '../Sheet/Overlay';
 
 interface ConfirmationDialogProps {
@@ -49,15 +48,7 @@ export function ConfirmationDialog({
         style={[styles.dialog, { backgroundColor: palette.card, borderColor: palette.divider }]}
         contentContainerStyle={styles.content}
       >
-        <Column gap="sm" style={layoutStyles.centered}>
-          <IconTile icon={icon} tone={tone} size={sizes.dialogIcon} isRound />
-          <AppText variant="section" role="heading" isCentered>
-            {title}
-          </AppText>
-          <AppText tone="neutral" isCentered>
-            {message}
-          </AppText>
-        </Column>
+        <IconMessage icon={icon} tone={tone} title={title} message={message} />
         <Column gap="sm">
           <Button
             variant={tone === 'danger' ? 'danger' : 'primary'}

@@ -10,7 +10,7 @@ import { showErrorToast } from '@/utils/toasts';
 
 import { RoundButton } from '../RoundButton/RoundButton';
 
-import { PhotoStage } from './PhotoStage';
+import { FullScreenPhotoLayout } from './FullScreenPhotoLayout';
 
 export function CameraCapture({ onCapture, onClose }: { onCapture(uri: string): void; onClose(): void }) {
   const { Camera } = useServices().photos;
@@ -49,9 +49,9 @@ export function CameraCapture({ onCapture, onClose }: { onCapture(uri: string): 
   );
 
   return (
-    <PhotoStage title={t('photos.takePhoto')} controls={controls} onClose={onClose}>
+    <FullScreenPhotoLayout title={t('photos.takePhoto')} controls={controls} onClose={onClose}>
       <Camera ref={camera} isTorchOn={isTorchOn} />
-    </PhotoStage>
+    </FullScreenPhotoLayout>
   );
 }
 

@@ -82,14 +82,14 @@ export function PhotoField({ photoList, label, hint, maxCount }: PhotoFieldProps
   const { isSubmitting } = useFormState({ control });
   const [isChoosing, setIsChoosing] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
-  const freeCount = maxCount - field.value.length;
+  const remainingPhotoCount = maxCount - field.value.length;
   const getUploadState = ({ fileName }: FormPhoto) => (fileName ? uploadStates[fileName] : undefined);
   const hasFailure = field.value.some((photo) => getUploadState(photo) === 'failed');
   const showAddFailure = () => showErrorToast(t('photos.addFailed'));
 
   async function savePhotos(sourceUris: string[]) {
     // Not every Android picker enforces the limit. One photo is decoded at a time, to bound the memory.
-    for (const sourceUri of sourceUris.slice(0, freeCount)) {
+    for (const sourceUri of sourceUris.slice(0, remainingPhotoCount)) {
       await photoService
         .savePhoto(sourceUri)
         .then((fileName) => updatePhotos((photos) => [...photos, { fileName }]), showAddFailure);
@@ -114,7 +114,7 @@ export function PhotoField({ photoList, label, hint, maxCount }: PhotoFieldProps
 
   function openLibrary() {
     setIsChoosing(false);
-    photoService.pickFromLibrary(freeCount).then(addPhotos, showAddFailure);
+    photoService.pickFromLibrary(remainingPhotoCount).then(addPhotos, showAddFailure);
   }
 
   function removePhoto(index: number) {
@@ -137,7 +137,7 @@ export function PhotoField({ photoList, label, hint, maxCount }: PhotoFieldProps
   return (
     <FieldFrame label={label} hint={hint} error={hasFailure ? t('photos.uploadFailed') : fieldState.error?.message}>
       <PhotoGrid photos={field.value} renderOverlay={renderOverlay}>
-        {freeCount > 0 && !isSubmitting && <AddTile isBusy={isAdding} onPress={openChooser} />}
+        {remainingPhotoCount > 0 && !isSubmitting && <AddTile isBusy={isAdding} onPress={openChooser} />}
       </PhotoGrid>
       {isChoosing && (
         <PhotoSourceChooser

@@ -12,8 +12,8 @@ import { Button } from '../Button/Button';
 import { Column, layoutStyles } from '../Layout/Layout';
 import { RoundButton } from '../RoundButton/RoundButton';
 
+import { FullScreenPhotoLayout } from './FullScreenPhotoLayout';
 import { usePhotoSource } from './PhotoImage';
-import { PhotoStage } from './PhotoStage';
 import { Zoomable } from './Zoomable';
 
 function FullPhoto({ source, label }: { source: ImageSource; label: string }) {
@@ -56,19 +56,29 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const [index, setIndex] = useState(initialIndex);
   const source = usePhotoSource(photos[index % photos.length]!, 'full');
   const title = t('photos.position', { number: index + 1, total: photos.length });
-  const moveBy = (step: number) => setIndex((index + step + photos.length) % photos.length);
+  const shiftPhotoIndex = (step: number) => setIndex((index + step + photos.length) % photos.length);
   const controls = photos.length > 1 && (
     <>
-      <RoundButton icon="chevron-back" variant="overlay" label={t('photos.previous')} onPress={() => moveBy(-1)} />
-      <RoundButton icon="chevron-forward" variant="overlay" label={t('photos.next')} onPress={() => moveBy(1)} />
+      <RoundButton
+        icon="chevron-back"
+        variant="overlay"
+        label={t('photos.previous')}
+        onPress={() => shiftPhotoIndex(-1)}
+      />
+      <RoundButton
+        icon="chevron-forward"
+        variant="overlay"
+        label={t('photos.next')}
+        onPress={() => shiftPhotoIndex(1)}
+      />
     </>
   );
 
   return (
-    <PhotoStage title={title} controls={controls} onClose={onClose}>
-      <Zoomable key={index} onSwipe={(isLeftward) => moveBy(isLeftward === isRtl() ? -1 : 1)}>
+    <FullScreenPhotoLayout title={title} controls={controls} onClose={onClose}>
+      <Zoomable key={index} onSwipe={(isLeftward) => shiftPhotoIndex(isLeftward === isRtl() ? -1 : 1)}>
         <FullPhoto source={source} label={title} />
       </Zoomable>
-    </PhotoStage>
+    </FullScreenPhotoLayout>
   );
 }

@@ -24,7 +24,7 @@ export interface TitleBarProps {
   trailing?: ReactNode;
 }
 
-export function useBandColor(): string {
+function useBandColor(): string {
   return use(AccountContext)?.role === 'staff' ? brand.navy : brand.blue;
 }
 

@@ -10,14 +10,19 @@ import { layoutStyles, Row } from '../Layout/Layout';
 import { RoundButton } from '../RoundButton/RoundButton';
 import { Overlay } from '../Sheet/Overlay';
 
-interface PhotoStageProps {
+interface FullScreenPhotoLayoutProps {
   title: string;
   controls: ReactNode;
   onClose(): void;
 }
 
 /** The black full-screen frame of the viewer and the camera. */
-export function PhotoStage({ title, controls, onClose, children }: PropsWithChildren<PhotoStageProps>) {
+export function FullScreenPhotoLayout({
+  title,
+  controls,
+  onClose,
+  children,
+}: PropsWithChildren<FullScreenPhotoLayoutProps>) {
   const { top, bottom } = useSafeAreaInsets();
 
   return (
