@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { initializeLanguage } from '@/i18n';
 
-import { extractDigits, formatMoney, formatPhone, getInitials } from './text';
+import { extractDigits, formatMoney, formatPhone, getFirstName, getInitials } from './text';
 
-test.each(['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹'])('digits typed as %s equal Latin digits', (digits) => {
+test.each(['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹', '０１２３４５６７８９'])('digits typed as %s equal Latin digits', (digits) => {
   fc.assert(
     fc.property(fc.stringMatching(/^\d+$/), (text) => {
       expect(extractDigits(text.replace(/\d/g, (digit) => digits[Number(digit)]))).toBe(text);
@@ -34,4 +34,22 @@ test.each([
   ['هالة مصطفى', 'هـ'],
 ])('the initials of %s are %s', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  ['Mona Adel', 'Mona'],
+  ['Ahmed El Sayed', 'Ahmed'],
+  ['محمد عبد الله', 'محمد'],
+  ['عبد الرحمن سامي', 'عبد الرحمن'],
+  ['أبو بكر حسن', 'أبو بكر'],
+  ['ام كلثوم إبراهيم', 'ام كلثوم'],
+  ['نور الدين علي', 'نور الدين'],
+  ['منة الله طارق', 'منة الله'],
+  ['د. عبد الله فتحي', 'د. عبد الله'],
+  ['الحاجة فاطمة علي', 'الحاجة فاطمة'],
+  ['Abdel Rahman Samy', 'Abdel Rahman'],
+  ['Dr. Abd El Rahman Samy', 'Dr. Abd El Rahman'],
+  ['Abu', 'Abu'],
+])('the first name of %s is %s', (name, expected) => {
+  expect(getFirstName(name)).toBe(expected);
 });

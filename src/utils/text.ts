@@ -1,18 +1,23 @@
 import { isRtl, t } from '@/i18n';
 
-const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
+const NON_ASCII_DIGITS = /[٠-٩۰-۹０-９]/g;
 const ARABIC_LETTER = /[\u0600-\u06ff]/;
 const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const EGYPTIAN_MOBILE = /^\+20(1\d{2})(\d{3})(\d{4})$/;
+/** Words that form one name with the next word, or with the previous one. */
+const NAME_PREFIX = /^(عبد|[أا]بو|[أا]م|abd|abd[eu]l|abo?u|abo|umm?|om|[ae]l)$/i;
+const NAME_SUFFIX = /^(الدين|الله|allah|[ae]l-?d(in|een))$/i;
+const ENGLISH_TITLE = /^(dr|eng|prof|mrs?|ms|miss|hajj?|sheikh)\.?$/i;
+const ARABIC_TITLE = /^((ال)?(دكتور|مهندس|[أا]ستاذ|حاج|شيخ)ة?|مدام|[دمأا][./]?)$/;
 
 export function trimText(text: string): string {
   return text.replace(DIRECTION_MARKS, '').trim();
 }
 
-/** Both Arabic digit blocks start at a multiple of 16, so the last hexadecimal digit is the value. */
+/** Arabic-Indic, Persian and full-width digits start at a multiple of 16, so the last hexadecimal digit is the value. */
 export function convertDigits(text: string): string {
   return text
-    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(NON_ASCII_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replaceAll('٫', '.')
     .replaceAll('٬', ',');
 }
@@ -48,8 +53,14 @@ export function formatMoney(amount: string): string {
   return t('common.money', { amount: amount.replace(/\B(?=(\d{3})+\.)/g, ',') });
 }
 
+/** Keeps a title and every word of a compound name, such as "Dr. Abd El Rahman" or "Nour Eldin". */
 export function getFirstName(fullName: string): string {
-  return fullName.split(' ')[0] ?? '';
+  const words = fullName.split(' ');
+  const lastIndex = words.findIndex((word, index) => {
+    const needsNextWord = [NAME_PREFIX, ENGLISH_TITLE, ARABIC_TITLE].some((pattern) => pattern.test(word));
+    return !needsNextWord && !NAME_SUFFIX.test(words[index + 1] ?? '');
+  });
+  return lastIndex === -1 ? fullName : words.slice(0, lastIndex + 1).join(' ');
 }
 
 /** Arabic letters would join into a word, so an Arabic name gives one initial. */
