@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import * as z from 'zod/mini';
 
 import { useSubmitForm } from '@/hooks/useSubmitForm';
@@ -15,14 +16,19 @@ interface ReasonSheetProps {
   /** Says who will read the reason. */
   hint: string;
   confirmLabel: string;
+  /** The record whose draft holds the reason. It defaults to the route's `id`; with neither, no draft is kept. */
+  recordId?: string;
   onConfirm(reason: string): Promise<unknown>;
   onClose(): void;
 }
 
 /** Confirms a rejection or cancellation and asks for its reason. Closes when `onConfirm` resolves. */
-export function ReasonSheet({ title, hint, confirmLabel, onConfirm, onClose }: ReasonSheetProps) {
+export function ReasonSheet({ title, hint, confirmLabel, recordId, onConfirm, onClose }: ReasonSheetProps) {
+  const routeParams = useLocalSearchParams<{ id?: string }>();
+  const id = recordId ?? routeParams.id;
   const form = useSubmitForm({
     schema: reasonSchema,
+    draftId: id ? `reason/${id}` : undefined,
     defaultValues: { reason: '' },
     onSubmit: ({ body }) => onConfirm(body.reason).then(onClose),
   });
