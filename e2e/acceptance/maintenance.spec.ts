@@ -15,6 +15,11 @@ async function expectLoadedThumbnails(page: Page, count: number) {
   }
 }
 
+async function describePlumbingFault(page: Page, description: string) {
+  await page.getByRole('radio', { name: 'Plumbing' }).click();
+  await getField(page, 'Description').fill(description);
+}
+
 async function confirmAction(page: Page, label: string) {
   await getButton(page, label).click();
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
@@ -27,8 +32,7 @@ test('check 2: a plumbing request with 2 photos appears as submitted with both',
   await expect(getText(page, 'No requests yet')).toBeVisible();
 
   await getButton(page, 'New request').click();
-  await page.getByRole('radio', { name: 'Plumbing' }).click();
-  await getField(page, 'Description').fill(DESCRIPTION);
+  await describePlumbingFault(page, DESCRIPTION);
   await chooseLibraryPhotos(page, PHOTO_LABELS, [await createNoisyJpeg(800, 600), await createNoisyJpeg(640, 480)]);
   await expect(getButton(page, 'Photo 2 of 2')).toBeVisible();
   await getButton(page, 'Submit').click();
@@ -62,7 +66,7 @@ test('check 3: an accepted quote of 350.00 shows through to completed', async ({
 test('check 4: a 5-character description blocks Submit with a length message', async ({ openApp }) => {
   const page = await openApp((await createOwner()).token, { path: '/maintenance/new' });
 
-  await getField(page, 'Description').fill('Leaks');
+  await describePlumbingFault(page, 'Leaks');
   await getButton(page, 'Submit').click();
 
   await expect(getText(page, 'Use at least 10 characters.')).toBeVisible();
@@ -71,7 +75,7 @@ test('check 4: a 5-character description blocks Submit with a length message', a
 
 test('a 12-megapixel photo is uploaded as under 600 KB', async ({ openApp }) => {
   const page = await openApp((await createOwner()).token, { path: '/maintenance/new' });
-  await getField(page, 'Description').fill(DESCRIPTION);
+  await describePlumbingFault(page, DESCRIPTION);
   await chooseLibraryPhotos(page, PHOTO_LABELS, [await createNoisyJpeg(4000, 3000)]);
   await getButton(page, 'Photo 1 of 1').waitFor();
 
@@ -84,7 +88,7 @@ test('a 12-megapixel photo is uploaded as under 600 KB', async ({ openApp }) => 
 
 test('a draft with a photo survives a failed upload and a restart', async ({ openApp }) => {
   const page = await openApp((await createOwner()).token, { path: '/maintenance/new' });
-  await getField(page, 'Description').fill(DESCRIPTION);
+  await describePlumbingFault(page, DESCRIPTION);
   await chooseLibraryPhotos(page, PHOTO_LABELS, [await createNoisyJpeg(640, 480)]);
   await getButton(page, 'Photo 1 of 1').waitFor();
   await page.route('**/media', (route) => route.abort());

@@ -23,6 +23,7 @@ async function openCamera(page: Page, { photos }: Messages) {
 }
 
 async function submitWithPhoto(page: Page, { maintenance, photos }: Messages) {
+  await page.getByRole('radio', { name: maintenance.categories.plumbing }).click();
   await getField(page, maintenance.form.description).fill('The bathroom tap drips all night.');
   await chooseLibraryPhotos(page, photos, [await createNoisyJpeg(640, 480)]);
   await getButton(page, photos.remove.replace('{{number}}', '1')).click({ trial: true });
@@ -38,6 +39,10 @@ captureScreen('maintenance-error', {
   prepare: (page, { common }) => getButton(page, common.retry).waitFor(),
 });
 captureScreen('maintenance-form', { ...FORM, login: 'coOwner' });
+captureScreen('maintenance-form-invalid', {
+  ...FORM,
+  prepare: (page, { maintenance }) => getButton(page, maintenance.form.submit).click(),
+});
 captureScreen('maintenance-form-uploading', {
   ...FORM,
   beforeLoad: breakRoute('/media', 'hang'),
@@ -82,6 +87,14 @@ captureScreen('maintenance-submitted', {
     return `/maintenance/${await createMaintenanceRequest({ token, unitId })}`;
   },
 });
+captureScreen('maintenance-note', {
+  login: createOwnerToken,
+  async path(token) {
+    const unitId = (await callApi(token, 'GET /me')).units[0].id;
+    const actions = { assign: { assigneeName: 'Hany' }, notes: { text: 'Hany will come tomorrow at 10:00.' } };
+    return `/maintenance/${await createMaintenanceRequest({ token, unitId }, actions)}`;
+  },
+});
 captureScreen('maintenance-reject', {
   login: 'owner',
   path: findRequestPath('quoted'),
@@ -99,6 +112,11 @@ captureScreen('staff-maintenance-quote', {
   login: 'staff',
   path: findRequestPath('quoted', '/staff'),
   prepare: (page, { maintenance }) => getButton(page, maintenance.staff.requote.label).click(),
+});
+captureScreen('staff-maintenance-reassign', {
+  login: 'staff',
+  path: findRequestPath('in_progress', '/staff'),
+  prepare: (page, { maintenance }) => getButton(page, maintenance.staff.reassign.label).click(),
 });
 captureScreen('staff-maintenance-complete', {
   login: 'staff',

@@ -20,6 +20,9 @@ export const createMaintenanceRequest = (submission: Submission<Schemas['CreateM
 export const assignRequest = ({ id, ...body }: WithId<Schemas['AssignmentRequest']>) =>
   sendRequest('POST /maintenance-requests/{id}/assign', { params: { id }, body });
 
+export const reassignRequest = ({ id, ...body }: WithId<Schemas['AssignmentRequest']>) =>
+  sendRequest('POST /maintenance-requests/{id}/reassign', { params: { id }, body });
+
 export const quoteRequest = ({ id, ...body }: WithId<Schemas['QuoteRequest']>) =>
   sendRequest('POST /maintenance-requests/{id}/quote', { params: { id }, body });
 

@@ -23,13 +23,14 @@ export function TileChoiceField<Values extends FieldValues>({
   const { palette } = useAppTheme();
   const { field, fieldState } = useController(props);
   const { color, tint } = palette.tones.primary;
+  const restingBorder = fieldState.invalid ? palette.tones.danger.color : palette.divider;
 
   return (
     <FieldFrame label={label} hint={props.hint} error={fieldState.error?.message}>
       <Row role="radiogroup" aria-label={label} gap="sm" style={layoutStyles.wrapping}>
         {options.map((option) => {
           const isSelected = option.value === field.value;
-          const colors = isSelected ? { borderColor: color, backgroundColor: tint } : { borderColor: palette.divider };
+          const colors = isSelected ? { borderColor: color, backgroundColor: tint } : { borderColor: restingBorder };
           return (
             <TouchableRipple
               key={option.value}

@@ -23,7 +23,9 @@ import { CATEGORIES, CATEGORY_ICONS } from './categories';
 const MAX_PHOTO_COUNT = 5;
 
 const requestSchema = z.object({
-  category: z.enum(CATEGORIES),
+  category: z
+    .nullable(z.enum(CATEGORIES))
+    .check(z.refine((category) => category !== null, { error: () => t('maintenance.form.categoryRequired') })),
   description: createTextSchema(10, 1000),
   photos: photosSchema,
   preferredDate: z.string(),
@@ -37,13 +39,16 @@ function RequestForm({ unitId }: { unitId: string }) {
     schema: requestSchema,
     draftId: `maintenance-request/${unitId}`,
     defaultValues: {
-      category: 'plumbing',
+      category: null,
       description: '',
       photos: [],
       preferredDate: today.add(1, 'day').format(DATE_FORMAT),
     },
     async onSubmit({ body, idempotencyKey }) {
-      const request = await creation.mutateAsync({ body: { ...body, unitId }, idempotencyKey });
+      const request = await creation.mutateAsync({
+        body: { ...body, category: body.category!, unitId },
+        idempotencyKey,
+      });
       showSuccessToast(t('maintenance.form.sent'));
       router.replace(`/maintenance/${request.id}`);
     },

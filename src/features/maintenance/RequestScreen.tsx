@@ -77,7 +77,7 @@ function CancelButton({ id }: { id: string }) {
 }
 
 function RequestContent({ request }: { request: MaintenanceRequest }) {
-  const { id, status, cost } = request;
+  const { id, status, cost, staffNotes } = request;
 
   return (
     <>
@@ -89,8 +89,9 @@ function RequestContent({ request }: { request: MaintenanceRequest }) {
         />
       )}
       <OutcomeCard request={request}>{status === 'quoted' && <QuoteAnswer id={id} cost={cost!} />}</OutcomeCard>
+      <NotesSection title={t('maintenance.detail.latestNote')} notes={staffNotes.slice(-1)} />
       <ProgressSection request={request} />
-      <NotesSection request={request} />
+      <NotesSection title={t('maintenance.detail.earlierNotes')} notes={staffNotes.slice(0, -1)} />
       <DescriptionSection request={request} title={t('maintenance.detail.yourRequest')} />
       {canOwnerCancel(status) && <CancelButton id={id} />}
     </>

@@ -62,13 +62,13 @@ export function DescriptionSection({ request, title }: SectionProps & { title: s
   );
 }
 
-export function NotesSection({ request }: SectionProps) {
+export function NotesSection({ title, notes }: { title: string; notes: MaintenanceRequest['staffNotes'] }) {
   const now = useCompoundNow();
-  if (request.staffNotes.length === 0) return null;
+  if (notes.length === 0) return null;
 
   return (
-    <SectionCard title={t('maintenance.detail.notes')}>
-      {request.staffNotes.map(({ id, text, authorName, at }) => (
+    <SectionCard title={title}>
+      {notes.map(({ id, text, authorName, at }) => (
         <Column key={id} gap="xxs">
           <AppText isUserText selectable>
             {text}

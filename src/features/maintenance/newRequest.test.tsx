@@ -18,6 +18,7 @@ async function addLibraryPhoto() {
 async function fillForm(photoCount = 0) {
   const app = createTestApp();
   await app.open('/maintenance/new');
+  await chooseOption('Plumbing');
   await typeText('Description', DESCRIPTION);
   for (let index = 0; index < photoCount; index++) await addLibraryPhoto();
   return app;
@@ -48,6 +49,17 @@ test('submitting uploads the photos, creates the request and opens it', async ()
     preferredDate: '2027-01-11',
     photoKeys: api.photos.uploads.map(({ key }) => key).reverse(),
   });
+});
+
+test('a request without a category is not sent', async () => {
+  const { api, open } = createTestApp();
+  await open('/maintenance/new');
+  await typeText('Description', DESCRIPTION);
+
+  await pressButton('Submit');
+
+  expect(screen.getByRole('alert', { name: /^Choose a category/ })).toBeOnTheScreen();
+  expect(api.listRequests(CREATE_ROUTE)).toEqual([]);
 });
 
 test('a short description blocks Submit before any upload', async () => {

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 
 import type { MaintenanceRequest } from '@/api/services/maintenance';
 
+import { SAMPLE_INSTANT } from '../../../dev/api/records';
 import { buildMaintenanceRequest } from '../../../dev/api/resources/maintenance';
 import { chooseOption, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
 
@@ -84,6 +85,22 @@ describe('an owner', () => {
     expect(request.status).toBe(expectedStatus);
   });
 
+  test('sees a free job listed as free', async () => {
+    await openWithRequest('/maintenance', { status: 'completed', cost: '0.00' });
+
+    expect(await screen.findByText('Free of charge')).toBeOnTheScreen();
+  });
+
+  test('sees the latest note above the timeline, and earlier ones below it', async () => {
+    const note = { authorId: null, authorName: null, at: SAMPLE_INSTANT };
+    const staffNotes = ['Parts ordered', 'Parts arrived'].map((text) => ({ ...note, id: text, text }));
+
+    await openWithRequest('/maintenance/r1', { staffNotes });
+
+    const texts = (await screen.findAllByText(/^(Parts|Progress)/)).map(({ props }) => props.children);
+    expect(texts).toEqual(['Parts arrived', 'Progress', 'Parts ordered']);
+  });
+
   test('cannot cancel approved work', async () => {
     await openWithRequest('/maintenance/r1', { ...QUOTED, status: 'approved' });
 
@@ -101,6 +118,23 @@ describe('staff', () => {
     await pressButton('Assign');
 
     expect(await screen.findByRole('button', { name: 'Set cost' })).toBeOnTheScreen();
+  });
+
+  test('change the technician of running work', async () => {
+    const { request } = await openWithRequest('/staff/maintenance/r1', { status: 'in_progress', assigneeName: 'Hany' });
+
+    await pressButton('Change technician');
+    await typeText('Technician’s name', 'Sayed');
+    await pressButton('Change technician');
+
+    expect(request).toMatchObject({ status: 'in_progress', assigneeName: 'Sayed' });
+  });
+
+  test.each(['submitted', 'completed'] as const)('cannot change the technician of a %s request', async (status) => {
+    await openWithRequest('/staff/maintenance/r1', { status });
+    await screen.findByText('Progress');
+
+    expect(screen.queryByRole('button', { name: 'Change technician' })).toBeNull();
   });
 
   test('cannot quote zero', async () => {
@@ -154,6 +188,32 @@ describe('staff', () => {
     await pressButton('Cancel request');
 
     expect(await screen.findByText('Duplicate request.')).toBeOnTheScreen();
+  });
+
+  async function closeSheetWithReason() {
+    const app = await openWithRequest('/staff/maintenance/r1');
+    await pressButton('Cancel request');
+    await typeText('Reason', 'Duplicate request.');
+    await pressButton('Close');
+    return app;
+  }
+
+  test('find an unsent reason on reopening its sheet', async () => {
+    await closeSheetWithReason();
+
+    await pressButton('Cancel request');
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Duplicate request.');
+  });
+
+  test('do not find an unsent reason on another request', async () => {
+    const app = await closeSheetWithReason();
+    app.api.maintenance.requests.push(buildMaintenanceRequest({ id: 'r2' }));
+    await app.restart('/staff/maintenance/r2');
+
+    await pressButton('Cancel request');
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
   });
 
   test('call the owner', async () => {

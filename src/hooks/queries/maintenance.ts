@@ -9,6 +9,7 @@ import {
   fetchMaintenanceRequests,
   type MaintenanceFilter,
   quoteRequest,
+  reassignRequest,
   rejectQuote,
   startWork,
 } from '@/api/services/maintenance';
@@ -31,6 +32,8 @@ export const useRejectQuoteMutation = () => useWriteMutation([RESOURCE], rejectQ
 export const useAddStaffNoteMutation = () => useWriteMutation([RESOURCE], addStaffNote);
 
 export const useAssignRequestMutation = () => useWriteMutation([RESOURCE], assignRequest);
+
+export const useReassignRequestMutation = () => useWriteMutation([RESOURCE], reassignRequest);
 
 export const useQuoteRequestMutation = () => useWriteMutation([RESOURCE, 'queue-counts'], quoteRequest);
 

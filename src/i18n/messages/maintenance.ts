@@ -29,6 +29,7 @@ export const maintenance = defineMessages(
     },
     form: {
       category: 'Category',
+      categoryRequired: 'Choose a category, so that the right technician comes.',
       description: 'Description',
       descriptionPlaceholder: 'What is wrong, and where?',
       photos: 'Photos (optional)',
@@ -50,6 +51,8 @@ export const maintenance = defineMessages(
       by: 'by {{name}}',
       upcoming: 'Still to come: {{label}}',
       notes: 'Notes from management',
+      latestNote: 'Latest note from management',
+      earlierNotes: 'Earlier notes',
       yourRequest: 'Your request',
       visit: 'Unit {{unit}}\nPreferred visit: {{day}}',
       erased: 'The details were erased with the account that sent them.',
@@ -76,6 +79,7 @@ export const maintenance = defineMessages(
       awaitingOwner: 'Waiting for the owner to accept or reject.',
       ownerSees: 'The owner sees this.',
       assign: { label: 'Assign', title: 'Who will do the work?', name: 'Technician’s name', done: 'Request assigned' },
+      reassign: { label: 'Change technician', title: 'Who takes over from {{name}}?', done: 'Technician changed' },
       quote: {
         label: 'Set cost',
         title: 'Quote the work',
@@ -134,6 +138,7 @@ export const maintenance = defineMessages(
     },
     form: {
       category: 'نوع الخدمة',
+      categoryRequired: 'اختر نوع الخدمة ليحضر الفني المناسب.',
       description: 'الوصف',
       descriptionPlaceholder: 'ما المشكلة، وأين؟',
       photos: 'الصور (اختياري)',
@@ -155,6 +160,8 @@ export const maintenance = defineMessages(
       by: 'بواسطة {{name}}',
       upcoming: 'خطوة قادمة: {{label}}',
       notes: 'ملاحظات الإدارة',
+      latestNote: 'آخر ملاحظة من الإدارة',
+      earlierNotes: 'ملاحظات سابقة',
       yourRequest: 'طلبك',
       visit: 'الوحدة {{unit}}\nموعد الزيارة المفضّل: {{day}}',
       erased: 'حُذفت التفاصيل مع الحساب الذي أرسلها.',
@@ -181,6 +188,7 @@ export const maintenance = defineMessages(
       awaitingOwner: 'في انتظار موافقة المالك أو رفضه.',
       ownerSees: 'يظهر هذا للمالك.',
       assign: { label: 'تكليف فني', title: 'من سينفّذ العمل؟', name: 'اسم الفني', done: 'تم تكليف الفني' },
+      reassign: { label: 'تغيير الفني', title: 'من سيحلّ محل {{name}}؟', done: 'تم تغيير الفني' },
       quote: {
         label: 'تحديد التكلفة',
         title: 'تسعير العمل',

@@ -54,7 +54,8 @@ function CancellationSheet({ request, onClose }: StaffSheetProps) {
 export function StaffActionDialog({ action, ...props }: StaffSheetProps & { action: StaffAction }) {
   switch (action) {
     case 'assign':
-      return <AssignmentSheet {...props} />;
+    case 'reassign':
+      return <AssignmentSheet action={action} {...props} />;
     case 'quote':
     case 'requote':
       return <QuoteSheet {...props} />;

@@ -46,7 +46,10 @@ export function StaffRequestScreen() {
           {request.status === 'quoted' && <Note icon="time-outline" text={t('maintenance.staff.awaitingOwner')} />}
           <DescriptionSection request={request} title={t('maintenance.staff.request')} />
           <ProgressSection request={request} />
-          <NotesSection request={request} />
+          <NotesSection title={t('maintenance.detail.notes')} notes={request.staffNotes} />
+          {isOpen(request.status) &&
+            request.status !== 'submitted' &&
+            renderButton('reassign', { isCompact: true, variant: 'secondary', icon: 'swap-horizontal' })}
           {request.status !== 'completed' &&
             renderButton('note', { isCompact: true, variant: 'secondary', icon: 'create-outline' })}
           {isOpen(request.status) && renderButton('cancel', { isCompact: true, variant: 'dangerText' })}

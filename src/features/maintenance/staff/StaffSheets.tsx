@@ -8,10 +8,12 @@ import {
   useAddStaffNoteMutation,
   useAssignRequestMutation,
   useQuoteRequestMutation,
+  useReassignRequestMutation,
 } from '@/hooks/queries/maintenance';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { t } from '@/i18n';
 import { amountSchema, createTextSchema, fullNameSchema } from '@/utils/fieldSchemas';
+import { isolateName } from '@/utils/text';
 import { showSuccessToast } from '@/utils/toasts';
 
 import { findComment } from '../statuses';
@@ -34,20 +36,24 @@ export interface StaffSheetProps {
   onClose(): void;
 }
 
-export function AssignmentSheet({ request, onClose }: StaffSheetProps) {
+export function AssignmentSheet({ action, request, onClose }: StaffSheetProps & { action: 'assign' | 'reassign' }) {
   const assignment = useAssignRequestMutation();
+  const reassignment = useReassignRequestMutation();
   const form = useSubmitForm({
     schema: assignmentSchema,
     defaultValues: { assigneeName: '' },
     async onSubmit({ body }) {
-      await assignment.mutateAsync({ id: request.id, ...body });
-      showSuccessToast(t('maintenance.staff.assign.done'));
+      await (action === 'assign' ? assignment : reassignment).mutateAsync({ id: request.id, ...body });
+      showSuccessToast(t(`maintenance.staff.${action}.done`));
       onClose();
     },
   });
 
   return (
-    <Sheet title={t('maintenance.staff.assign.title')} onClose={onClose}>
+    <Sheet
+      title={t(`maintenance.staff.${action}.title`, { name: isolateName(request.assigneeName) })}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="assigneeName"
@@ -57,7 +63,7 @@ export function AssignmentSheet({ request, onClose }: StaffSheetProps) {
         onSubmit={form.submit}
         autoFocus
       />
-      <SubmitButton form={form} label={t('maintenance.staff.assign.label')} />
+      <SubmitButton form={form} label={t(`maintenance.staff.${action}.label`)} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { MaintenanceStatus } from '@/api/services/maintenance';
 
-export type StaffAction = 'assign' | 'quote' | 'requote' | 'startFree' | 'start' | 'complete' | 'note' | 'cancel';
+export type StaffAction =
+  'assign' | 'reassign' | 'quote' | 'requote' | 'startFree' | 'start' | 'complete' | 'note' | 'cancel';
 
 /** What moves a request on. A quoted request waits for its owner. */
 export const NEXT_ACTIONS: Partial<Record<MaintenanceStatus, StaffAction>> = {
