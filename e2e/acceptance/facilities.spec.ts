@@ -9,8 +9,7 @@ test('check 9: a slot with 18 of 20 booked refuses 3 guests and takes 2', async 
   const page = await openApp((await createOwner()).token, { path: `/facilities/${facility.id}` });
   await chooseDay(page, 1);
   await page.getByRole('radio', { name: '15:00 – 17:00, 2 places left' }).click();
-  await getButton(page, 'Increase Guests').click();
-  await getButton(page, 'Increase Guests').click();
+  await getField(page, 'Guests').fill('3');
 
   await getButton(page, /^Book .* for 3$/).click();
   await expect(getText(page, 'This time does not have enough places left.')).toBeVisible();

@@ -73,10 +73,17 @@ export function DateField<Values extends FieldValues>({
   name,
   label,
   hint,
+  onChange,
   ...limits
-}: DateFieldProps<Values>) {
+}: DateFieldProps<Values> & { onChange?(date: string): void }) {
   const { field, fieldState } = useController({ control, name });
   const now = useCompoundNow();
+
+  function saveDay(day: WallTime) {
+    const date = day.format(DATE_FORMAT);
+    field.onChange(date);
+    onChange?.(date);
+  }
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -87,7 +94,7 @@ export function DateField<Values extends FieldValues>({
         text={formatDay(field.value, now)}
         value={parseWallTime(field.value)}
         hasError={fieldState.invalid}
-        onPick={(day) => field.onChange(day.format(DATE_FORMAT))}
+        onPick={saveDay}
       />
     </FieldFrame>
   );

@@ -8,11 +8,14 @@ import { AppText } from '../AppText/AppText';
 import { Column, Row } from '../Layout/Layout';
 import { RoundButton } from '../RoundButton/RoundButton';
 
+import { CountInput } from './CountInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface StepperFieldProps<Values extends FieldValues> extends FieldProps<Values, number> {
   min: number;
   max: number;
+  /** For a range too wide to step through. A typed number is clamped to `min` and `max`. */
+  isTypeable?: boolean;
 }
 
 export function StepperField<Values extends FieldValues>({
@@ -22,6 +25,7 @@ export function StepperField<Values extends FieldValues>({
   hint,
   min,
   max,
+  isTypeable,
 }: StepperFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
   const count: number = field.value;
@@ -44,9 +48,20 @@ export function StepperField<Values extends FieldValues>({
           isDisabled={count <= min}
           onPress={() => field.onChange(count - 1)}
         />
-        <AppText variant="section" aria-live="polite" isCentered style={styles.count}>
-          {count}
-        </AppText>
+        {isTypeable ? (
+          <CountInput
+            label={label}
+            count={count}
+            min={min}
+            max={max}
+            hasError={fieldState.invalid}
+            onChange={field.onChange}
+          />
+        ) : (
+          <AppText variant="section" aria-live="polite" isCentered style={styles.count}>
+            {count}
+          </AppText>
+        )}
         <RoundButton
           icon="add"
           label={t('common.increase', { label })}

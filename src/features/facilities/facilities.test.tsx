@@ -1,5 +1,16 @@
+import { fireEvent } from '@testing-library/react-native';
+
+import { parseWallTime } from '@/utils/compoundTime';
+
 import { buildBooking, buildFacility } from '../../../dev/api/resources/facilities';
-import { chooseOption, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  chooseOption,
+  createTestApp,
+  pressButton,
+  screen,
+  typeText,
+} from '../../../dev/testing/renderApp';
 
 function createFacilityApp(role: 'owner' | 'staff' = 'owner') {
   const app = createTestApp({ role });
@@ -24,6 +35,19 @@ describe('an owner', () => {
     await pressButton('My bookings');
 
     expect(await screen.findByText('Tue 12 Jan 15:00 – 17:00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['١٨', 18],
+    ['99', 20],
+    ['', 1],
+  ])('who types "%s" guests for a capacity of 20 books for %i', async (text, expectedCount) => {
+    const app = await chooseTuesdaySlot();
+
+    await typeText('Guests', text);
+    await pressButton(`Book Tue 15:00 for ${expectedCount}`);
+
+    expect(app.api.facilities.bookings).toMatchObject([{ guests: expectedCount }]);
   });
 
   test("is offered 14 days from the compound's today", async () => {
@@ -143,6 +167,25 @@ describe('staff', () => {
     await pressButton('Cancel bookings and save');
 
     expect(app.api.listRequests('POST /facilities/{id}/closures')[0].body.confirmedCancellationCount).toBe(1);
+  });
+
+  async function pickDate(label: RegExp, date: string) {
+    await pressButton(label);
+    fireEvent(screen.getByTestId('date-time-picker'), 'pick', parseWallTime(date));
+    await advanceTime(50);
+  }
+
+  test.each([
+    ['2027-01-13', 'Fri 15 Jan'],
+    ['2027-01-18', 'Mon 18 Jan'],
+  ])('who start a closure until 15 January on %s have it end on %s', async (startDate, expectedLastDay) => {
+    await openBookedFacility();
+    await pressButton('Close for dates');
+    await pickDate(/^Last closed day/, '2027-01-15');
+
+    await pickDate(/^First closed day/, startDate);
+
+    expect(screen.getByRole('button', { name: `Last closed day, ${expectedLastDay}` })).toBeOnTheScreen();
   });
 
   test('reach only the dialog with a screen reader, not the sheet under it', async () => {

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 
 import type { Booking } from '@/api/services/bookings';
@@ -83,6 +84,8 @@ function BookingForm({ facility, unitId }: { facility: Facility; unitId: string 
     schema: bookingSchema,
     defaultValues: { date: now.format(DATE_FORMAT), slotStart: '', guests: 1 },
     async onSubmit({ body, idempotencyKey }) {
+      // The number pad on iOS has no key that closes it.
+      Keyboard.dismiss();
       setNewBooking(await creation.mutateAsync({ body: { ...body, facilityId: facility.id, unitId }, idempotencyKey }));
     },
   });
@@ -110,6 +113,17 @@ function BookingForm({ facility, unitId }: { facility: Facility; unitId: string 
     : t('facilities.chooseTime');
   const footer = (
     <>
+      {!isClosed && slots?.length !== 0 && (
+        <StepperField
+          control={form.control}
+          name="guests"
+          label={t('facilities.guests')}
+          hint={t('facilities.guestsHint')}
+          min={1}
+          max={facility.capacityPerSlot}
+          isTypeable
+        />
+      )}
       {isAtLimit && <Note icon="alert-circle" tone="warning" text={t('errors.weekly_limit_exceeded')} />}
       <SubmitButton form={form} label={submitLabel} isDisabled={!selectedSlot || isAtLimit} />
     </>
@@ -140,18 +154,6 @@ function BookingForm({ facility, unitId }: { facility: Facility; unitId: string 
         />
       ) : (
         <QueryFallback query={query} />
-      )}
-      {!isClosed && slots?.length !== 0 && (
-        <Card>
-          <StepperField
-            control={form.control}
-            name="guests"
-            label={t('facilities.guests')}
-            hint={t('facilities.guestsHint')}
-            min={1}
-            max={facility.capacityPerSlot}
-          />
-        </Card>
       )}
       {selectedSlot && <CancellationNote cancellableUntil={selectedSlot.cancellableUntil} />}
       {newBooking && <BookingConfirmation booking={newBooking} onClose={closeConfirmation} />}

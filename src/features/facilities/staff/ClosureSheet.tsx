@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { DateField } from '@/components/Form/DateTimeFields';
@@ -7,6 +8,7 @@ import { useCreateClosureMutation } from '@/hooks/queries/facilities';
 import { useCompoundNow } from '@/hooks/useClock';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { t } from '@/i18n';
+import { parseWallTime } from '@/utils/compoundTime';
 import { showSuccessToast } from '@/utils/toasts';
 
 import { useCancellationConsent } from './useCancellationConsent';
@@ -33,12 +35,28 @@ export function ClosureSheet({ facilityId, initialDate, onClose }: ClosureSheetP
       onClose();
     },
   });
+  const startDate = useWatch({ control: form.control, name: 'startDate' });
+
+  function advanceEndDate(newStartDate: string) {
+    if (form.getValues('endDate') < newStartDate) form.setValue('endDate', newStartDate);
+  }
 
   return (
     <>
       <Sheet title={t('facilities.staff.closeForDates')} onClose={onClose}>
-        <DateField control={form.control} name="startDate" label={t('facilities.staff.firstDay')} minimum={today} />
-        <DateField control={form.control} name="endDate" label={t('facilities.staff.lastDay')} minimum={today} />
+        <DateField
+          control={form.control}
+          name="startDate"
+          label={t('facilities.staff.firstDay')}
+          minimum={today}
+          onChange={advanceEndDate}
+        />
+        <DateField
+          control={form.control}
+          name="endDate"
+          label={t('facilities.staff.lastDay')}
+          minimum={parseWallTime(startDate)}
+        />
         <SubmitButton form={form} label={t('facilities.staff.closeConfirm')} />
       </Sheet>
       {consentDialog}
