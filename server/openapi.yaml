@@ -265,8 +265,8 @@ paths:
   /bookings:
     get:
       operationId: bookings_list
-      description: Upcoming bookings are listed soonest first; any other list is latest
-        first.
+      description: Upcoming bookings are listed soonest first, confirmed before cancelled;
+        any other list is latest first.
       parameters:
       - name: cursor
         required: false

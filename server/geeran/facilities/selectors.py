@@ -3,7 +3,7 @@ from datetime import date, datetime, time
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Prefetch, QuerySet, Sum, TextChoices
+from django.db.models import Case, F, Prefetch, QuerySet, Sum, TextChoices, When
 from django.utils import timezone
 
 from geeran.common.compound_time import get_compound_today
@@ -16,6 +16,9 @@ from geeran.facilities.models import (
     FacilityClosure,
 )
 from geeran.facilities.slots import Slot, compute_slots, compute_week
+
+# Sorts a cancelled booking after the latest slot that can be booked.
+CANCELLED_SORT_OFFSET = 2 * BOOKING_HORIZON
 
 
 class SlotAvailability(TextChoices):
@@ -46,6 +49,14 @@ def list_facilities() -> QuerySet[Facility]:
 
 def list_confirmed_bookings(facility: Facility) -> QuerySet[Booking]:
     return Booking.objects.filter(facility=facility, status=BookingStatus.CONFIRMED)
+
+
+def list_upcoming_bookings(bookings: QuerySet[Booking]) -> QuerySet[Booking]:
+    """Confirmed before cancelled, and then soonest first. One key holds both, because a cursor follows one field."""
+    sort_key = Case(
+        When(status=BookingStatus.CANCELLED, then=F("starts_at") + CANCELLED_SORT_OFFSET), default=F("starts_at")
+    )
+    return bookings.filter(ends_at__gt=timezone.now()).annotate(sort_key=sort_key).order_by("sort_key", "id")
 
 
 def get_availability(slot: Slot, *, is_closed: bool, free_capacity: int) -> SlotAvailability:

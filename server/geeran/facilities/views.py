@@ -101,12 +101,12 @@ class BookingViewSet(ApiViewSet[Booking]):
 
     @extend_schema(parameters=[serializers.BookingQuerySerializer])
     def list(self, request: Request) -> Response:
-        """Upcoming bookings are listed soonest first; any other list is latest first."""
+        """Upcoming bookings are listed soonest first, confirmed before cancelled; any other list is latest first."""
         query = self.validate_query(serializers.BookingQuerySerializer)
         period = query.pop("period", None)
         bookings = self.get_queryset().filter(**query)
         if period == "upcoming":
-            return self.build_page_response(bookings.filter(ends_at__gt=timezone.now()).order_by("starts_at", "id"))
+            return self.build_page_response(selectors.list_upcoming_bookings(bookings))
         if period == "past":
             bookings = bookings.filter(ends_at__lte=timezone.now())
         return self.build_page_response(bookings.order_by("-starts_at", "id"))

@@ -143,6 +143,17 @@ def test_upcoming_bookings_are_listed_soonest_first(owner_client, unit, facility
     assert [booking["date"] for booking in bookings] == ["2027-01-12", "2027-01-18"]
 
 
+def test_upcoming_pages_list_confirmed_before_cancelled(owner_client, unit, facility):
+    for _ in range(20):
+        cancel_booking(owner_client, book_slot(owner_client, unit, facility).json())
+    book_slot(owner_client, unit, facility, date="2027-01-23")
+
+    first_page = owner_client.get("/bookings?period=upcoming").json()
+    bookings = first_page["results"] + get_results(owner_client.get(first_page["next"]))
+
+    assert [booking["status"] for booking in bookings] == ["confirmed"] + ["cancelled"] * 20
+
+
 def test_staff_list_the_bookings_of_one_slot(staff_client, facility, booking):
     book_slot(*create_neighbour(), facility, slotStart="17:00")
 
