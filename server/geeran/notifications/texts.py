@@ -80,6 +80,29 @@ MAINTENANCE_BODIES = {
     "completed": ("The work is complete. The cost is EGP {cost}.", "اكتمل العمل. التكلفة {cost} ج.م."),
     "cancelled": ("The request was cancelled.", "تم إلغاء الطلب."),
 }
+FREE_COMPLETION_BODY = ("The work is complete, free of charge.", "اكتمل العمل بدون مقابل.")
+ARABIC_WEEKDAYS = ("الإثنين", "الثلاثاء", "الأربعاء", "الخميس", "الجمعة", "السبت", "الأحد")
+ARABIC_MONTHS = (
+    "يناير",
+    "فبراير",
+    "مارس",
+    "أبريل",
+    "مايو",
+    "يونيو",
+    "يوليو",
+    "أغسطس",
+    "سبتمبر",
+    "أكتوبر",
+    "نوفمبر",
+    "ديسمبر",
+)
+
+
+def format_day(day: date, *, is_arabic: bool) -> str:
+    """Match the app's format, such as "Fri 15 Jan"."""
+    if is_arabic:
+        return f"{ARABIC_WEEKDAYS[day.weekday()]} {day.day} {ARABIC_MONTHS[day.month - 1]}"
+    return f"{day:%a} {day.day} {day:%b}"
 
 
 def render_text(notification: Notification, language: str) -> NotificationText:
@@ -87,11 +110,12 @@ def render_text(notification: Notification, language: str) -> NotificationText:
     parameters = notification.parameters
     if notification.kind == Kind.MAINTENANCE_UPDATED:
         title = MAINTENANCE_TITLES[parameters["category"]][is_arabic]
-        body = MAINTENANCE_BODIES[parameters["status"]][is_arabic]
+        is_free_completion = parameters["status"] == "completed" and parameters["cost"] == "0.00"
+        body = (FREE_COMPLETION_BODY if is_free_completion else MAINTENANCE_BODIES[parameters["status"]])[is_arabic]
     else:
         title, body = TEMPLATES[notification.kind][is_arabic].split("|")
     if "date" in parameters:
-        parameters = {**parameters, "date": f"{date.fromisoformat(parameters['date']):%d/%m}"}
+        parameters = {**parameters, "date": format_day(date.fromisoformat(parameters["date"]), is_arabic=is_arabic)}
     if is_arabic:
         # Isolates keep a Latin name or a unit label from reordering the sentence.
         parameters = {name: f"\u2068{value}\u2069" for name, value in parameters.items()}

@@ -18,10 +18,18 @@ def test_every_kind_has_a_text_that_uses_its_parameters(kind, language):
     assert "value" in render_text(Notification(kind=kind, parameters=ALL_PARAMETERS), language).body
 
 
-def test_date_reads_as_day_and_month():
+@pytest.mark.parametrize(("language", "expected"), [("en", "Fri 15 Jan"), ("ar", "الجمعة 15 يناير")])
+def test_date_names_its_weekday_and_month(language, expected):
     notification = Notification(kind=NotificationKind.BOOKING_CANCELLED, parameters=ALL_PARAMETERS)
 
-    assert "on 15/01 at" in render_text(notification, "en").body
+    assert expected in render_text(notification, language).body
+
+
+def test_completion_at_no_cost_reads_as_free():
+    parameters = ALL_PARAMETERS | {"status": "completed", "cost": "0.00"}
+    notification = Notification(kind=NotificationKind.MAINTENANCE_UPDATED, parameters=parameters)
+
+    assert render_text(notification, "en").body == "The work is complete, free of charge."
 
 
 def test_user_text_is_not_read_as_a_template(owner, owner_client):
