@@ -48,9 +48,10 @@ export function InboxScreen() {
   const readAll = useReadAllNotificationsMutation();
 
   function openEntry(entry: InboxEntry) {
-    if (!entry.isRead) readOne.mutate(entry.id);
     const path = getRecordPath(entry);
+    // InboxReadMarker marks an entry whose record opens.
     if (path) router.push(path);
+    else if (!entry.isRead) readOne.mutate(entry.id);
   }
 
   const settingsButton = (

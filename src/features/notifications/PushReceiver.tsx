@@ -7,6 +7,7 @@ import { usePushRegistrationQuery, useReadNotificationMutation } from '@/hooks/q
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useRuntime';
 
+import { InboxReadMarker } from './InboxReadMarker';
 import { getRecordPath } from './topics';
 
 const INBOX_PATH = '/notifications';
@@ -16,7 +17,7 @@ export function expectsPushes({ role, status, latestRegistration }: Account): bo
   return role === 'owner' && (status === 'approved' || (status !== 'disabled' && latestRegistration !== null));
 }
 
-/** Registers the phone, and opens the record of a tapped push. */
+/** Registers the phone, opens the record of a tapped push, and marks an opened record's notifications as read. */
 export function PushReceiver() {
   const { push } = useServices();
   const queryClient = useQueryClient();
@@ -40,5 +41,5 @@ export function PushReceiver() {
     });
   }, [push, isApproved, readNotification]);
 
-  return null;
+  return isApproved ? <InboxReadMarker /> : null;
 }

@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPermit } from '../../../dev/api/resources/gate';
 import { buildInboxEntry } from '../../../dev/api/resources/notifications';
@@ -61,6 +61,37 @@ test('an inbox row opens its record and is marked as read', async () => {
 
   expect(await screen.findByText('Visitor permit')).toBeOnTheScreen();
   expect(entry.isRead).toBe(true);
+});
+
+test('an inbox row without a screen is marked as read', async () => {
+  const { entry, open } = createAppWithArrival();
+  entry.kind = 'manual_entry';
+  await open('/notifications');
+
+  await pressButton(/Your visitor is here/);
+
+  expect(entry.isRead).toBe(true);
+});
+
+test('opening a record marks all of its entries as read, and no other', async () => {
+  const { api, entry, open } = createAppWithArrival();
+  api.notifications.inbox.push(buildInboxEntry({ recordId: entry.recordId }), buildInboxEntry());
+
+  await open(`/permits/${entry.recordId}`);
+
+  await waitFor(() => expect(api.notifications.inbox.map(({ isRead }) => isRead)).toEqual([true, true, false]));
+});
+
+test('an entry that arrives while its record is open is marked as read', async () => {
+  const { api, phone, entry, open } = createAppWithArrival();
+  await open(`/permits/${entry.recordId}`);
+  await waitFor(() => expect(entry.isRead).toBe(true));
+  const newEntry = buildInboxEntry({ recordId: entry.recordId });
+  api.notifications.inbox.push(newEntry);
+
+  phone.receivePush();
+
+  await waitFor(() => expect(newEntry.isRead).toBe(true));
 });
 
 test('a denied permission shows a banner that leads to Settings', async () => {
