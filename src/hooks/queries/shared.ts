@@ -86,6 +86,7 @@ export function useDetailQuery<Item extends Identified>(
 /**
  * A write to `resources[0]`. The returned record replaces its detail, and every listed resource is refetched,
  * also after a refusal, which usually means that the screen was out of date.
+ * A write that takes an ID and returns no record is a delete. Its detail would answer 404, so it is only marked stale.
  */
 export function useWriteMutation<Variables, Result extends Identified | undefined>(
   resources: [string, ...string[]],
@@ -96,10 +97,18 @@ export function useWriteMutation<Variables, Result extends Identified | undefine
   return useMutation({
     mutationFn,
     meta: { hasOwnErrorUi },
-    onSettled: (record, error) => {
+    onSettled: (record, error, variables) => {
       if (error?.isTransient) return;
       if (record) queryClient.setQueryData(getDetailKey(resources[0], record.id), record);
-      for (const resource of resources) void queryClient.invalidateQueries({ queryKey: [resource] });
+      const isDelete = !error && !record && typeof variables === 'string';
+      for (const resource of resources) {
+        void queryClient.invalidateQueries({ queryKey: [resource], refetchType: 'none' });
+        void queryClient.refetchQueries({
+          queryKey: [resource],
+          type: 'active',
+          predicate: ({ queryKey }) => !(isDelete && queryKey.includes(variables)),
+        });
+      }
     },
   });
 }
