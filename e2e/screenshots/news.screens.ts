@@ -1,3 +1,5 @@
+import { buildAnnouncement } from '../../dev/api/resources/news';
+import { createOwner } from '../support/api';
 import { getButton, getField } from '../support/fixtures';
 import { getStack } from '../support/stack';
 
@@ -15,6 +17,16 @@ captureScreen('news-event', {
   path: '/news',
   prepare: (page) => getButton(page, /film night/).click(),
 });
+captureScreen('news-links', {
+  login: 'owner',
+  path: '/announcements/links',
+  beforeLoad(page) {
+    const body = 'للحجز اتصل على 0100 555 0101 أو سجّل في www.example.com/swim.';
+    const json = buildAnnouncement({ title: 'دروس السباحة', body, isRead: true });
+    return page.route(`${getStack().apiUrl}/announcements/links`, (route) => route.fulfill({ json }));
+  },
+});
+captureScreen('services-alert', { login: async () => (await createOwner()).token });
 captureScreen('inbox', { login: 'owner', path: '/notifications' });
 captureScreen('notification-settings-denied', {
   login: 'owner',

@@ -7,7 +7,7 @@ import { useRefreshControl } from '@/components/Screen/useRefreshControl';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { NoUnitCard } from '@/components/UnitRequired/UnitRequired';
 import { PendingQuotes } from '@/features/maintenance';
-import { LatestNews } from '@/features/news';
+import { LatestNews, UnreadAlerts } from '@/features/news';
 import { useSelectedUnit } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
@@ -26,6 +26,7 @@ export function ServicesScreen() {
         <HomeBanner />
         <Column style={styles.content}>
           {unit ? <MyPassShortcut /> : <NoUnitCard />}
+          <UnreadAlerts />
           <PendingQuotes />
           <SectionTitle title={t('home.tabs.services')} />
           <ServiceTiles />

@@ -15,6 +15,7 @@ import { t } from '@/i18n';
 import { formatDayAndTime } from '@/utils/compoundTime';
 import { joinDetails } from '@/utils/text';
 
+import { AnnouncementBody } from './AnnouncementBody';
 import { TYPE_APPEARANCES } from './AnnouncementRow';
 
 function AnnouncementContent({ announcement }: { announcement: Announcement }) {
@@ -41,9 +42,7 @@ function AnnouncementContent({ announcement }: { announcement: Announcement }) {
         <AppText variant="title" role="heading" isUserText>
           {title}
         </AppText>
-        <AppText variant="input" isUserText selectable>
-          {body}
-        </AppText>
+        <AnnouncementBody text={body} />
       </Card>
       {eventAt && place && (
         <RowGroup>

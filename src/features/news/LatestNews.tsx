@@ -9,12 +9,16 @@ import { spacing } from '@/theme';
 import { countUnread } from '@/utils/unread';
 
 import { NewsRow } from './NewsRow';
+import { useUnreadAlerts } from './UnreadAlerts';
 
 const SHOWN_COUNT = 2;
 
+/** Leaves out what UnreadAlerts shows above it. */
 export function LatestNews() {
   const announcements = useAnnouncementsQuery().data;
-  if (!announcements?.length) return null;
+  const alerts = useUnreadAlerts();
+  const otherNews = announcements?.filter(({ id }) => !alerts.some((alert) => alert.id === id));
+  if (!otherNews?.length) return null;
 
   const count = countUnread(announcements);
   const label = count > 0 ? t('news.unreadCount', { count }) : t('news.seeAll');
@@ -26,7 +30,7 @@ export function LatestNews() {
           <Button variant="text" isCompact label={label} onPress={() => router.navigate('/news')} style={styles.link} />
         }
       />
-      {announcements.slice(0, SHOWN_COUNT).map((announcement) => (
+      {otherNews.slice(0, SHOWN_COUNT).map((announcement) => (
         <NewsRow key={announcement.id} announcement={announcement} />
       ))}
     </>

@@ -1,1 +1,2 @@
 export { LatestNews } from './LatestNews';
+export { UnreadAlerts } from './UnreadAlerts';

@@ -1,3 +1,6 @@
+import { fireEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
 import { buildAnnouncement } from '../../../dev/api/resources/news';
 import {
   advanceTime,
@@ -41,6 +44,42 @@ test('opening an item marks it as read', async () => {
   expect(await screen.findByText('See all')).toBeOnTheScreen();
 });
 
+test.each([
+  ['a new unread alert is above', {}, ['Gate closed', 'Latest news', 'Pool rules']],
+  ['a read alert is below', { isRead: true }, ['Latest news', 'Pool rules', 'Gate closed']],
+  ['an old alert is below', { publishedAt: '2027-01-02T12:00:00+02:00' }, ['Latest news', 'Pool rules', 'Gate closed']],
+])('%s a pinned item on Services', async (_name, overrides, expected) => {
+  const { api, open } = createTestApp();
+  api.news.announcements.push(
+    buildAnnouncement({ title: 'Pool rules', pinned: true }),
+    buildAnnouncement({ title: 'Gate closed', type: 'alert', ...overrides }),
+  );
+
+  await open();
+
+  const texts = await screen.findAllByText(/Gate closed|Latest news|Pool rules/);
+  expect(texts.map(({ props }) => props.children)).toEqual(expected);
+});
+
+test('a phone number in an announcement opens the dialer', async () => {
+  const { services } = await openWithNews(buildAnnouncement({ body: 'Call ٠١٠٠٥٥٥٠١٠١ today.' }));
+  await pressButton(/Water off/);
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(services.links.openDialer).toHaveBeenCalledWith('01005550101');
+});
+
+test('a web address in an announcement opens the browser', async () => {
+  await openWithNews(buildAnnouncement({ body: 'See www.example.com/water.' }));
+  await pressButton(/Water off/);
+
+  fireEvent.press(screen.getByRole('link'));
+  await advanceTime(50);
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.com/water');
+});
+
 test('an event shows its date and place', async () => {
   await openWithNews(
     buildAnnouncement({ type: 'event', eventAt: '2027-01-15T19:30:00+02:00', place: 'Lawn' }),
@@ -77,6 +116,17 @@ test('a withdrawn announcement leaves the list', async () => {
   await pressButton('Withdraw');
 
   expect(await screen.findByText('No news yet')).toBeOnTheScreen();
+});
+
+test('a withdrawn announcement is not fetched again', async () => {
+  const { api } = await openWithNews(buildAnnouncement(), 'staff', '/staff/announcements');
+  await pressButton(/Water off/);
+  await pressButton('Withdraw');
+  api.requests.length = 0;
+
+  await pressButton('Withdraw');
+
+  expect(api.requests.map(({ route }) => route)).toEqual(['DELETE /announcements/{id}', 'GET /announcements']);
 });
 
 test("saving an edit keeps a colleague's change to another field", async () => {
