@@ -8,12 +8,13 @@ import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { layoutStyles, Row } from '../Layout/Layout';
 
-function ToastCard({ tone, message }: { tone: 'success' | 'danger'; message?: string }) {
+/** The library keeps the latest toast mounted after it has slid off the screen. */
+function ToastCard({ tone, message, isVisible }: { tone: 'success' | 'danger'; message?: string; isVisible: boolean }) {
   const { palette } = useAppTheme();
   if (!message) return null;
 
   return (
-    <Row testID="toast" style={[styles.toast, { backgroundColor: palette.tones[tone].tint }]}>
+    <Row testID="toast" aria-hidden={!isVisible} style={[styles.toast, { backgroundColor: palette.tones[tone].tint }]}>
       <Icon name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} tone={tone} />
       <AppText variant="label" tone={tone} style={layoutStyles.shrinkable}>
         {message}
@@ -23,8 +24,8 @@ function ToastCard({ tone, message }: { tone: 'success' | 'danger'; message?: st
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastCard tone="success" message={text1} />,
-  error: ({ text1 }) => <ToastCard tone="danger" message={text1} />,
+  success: ({ text1, isVisible }) => <ToastCard tone="success" message={text1} isVisible={isVisible} />,
+  error: ({ text1, isVisible }) => <ToastCard tone="danger" message={text1} isVisible={isVisible} />,
 };
 
 export function ToastHost() {
