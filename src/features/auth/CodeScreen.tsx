@@ -74,7 +74,11 @@ export function CodeScreen() {
           {isolateLtr(email)}
         </AppText>
       </Column>
-      <SignInCodeInput control={form.control} onComplete={form.submit} />
+      <SignInCodeInput
+        control={form.control}
+        onRestart={() => form.reset(undefined, { keepValues: true })}
+        onComplete={form.submit}
+      />
       <SubmitButton form={form} label={t('account.signIn.continue')} />
       <ResendButton email={email} onResent={() => form.reset({ code: '' })} />
       <Button variant="text" isCompact label={t('account.signIn.changeAddress')} onPress={goBack} />

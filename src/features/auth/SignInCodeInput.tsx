@@ -20,16 +20,27 @@ function DigitBox({ digit, isFocused, hasError }: { digit?: string; isFocused: b
   );
 }
 
+interface SignInCodeInputProps {
+  control: Control<{ code: string }>;
+  /** Called before the first change to a code that the server refused. */
+  onRestart(): void;
+  onComplete(): void;
+}
+
 /** One input drawn as six boxes, so that paste and autofill work. */
-export function SignInCodeInput({ control, onComplete }: { control: Control<{ code: string }>; onComplete(): void }) {
+export function SignInCodeInput({ control, onRestart, onComplete }: SignInCodeInputProps) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'code' });
+  const isRefused = error !== undefined && value.length === CODE_LENGTH;
+  // A refused code stays in the boxes but leaves the input, so that the next keystroke or paste replaces it.
+  const inputValue = isRefused ? '' : value;
 
   function changeCode(text: string) {
     const code = extractDigits(text).slice(0, CODE_LENGTH);
-    if (code === value) return;
+    if (isRefused) onRestart();
+    else if (code === value) return;
     onChange(code);
     if (code.length === CODE_LENGTH) onComplete();
   }
@@ -50,8 +61,9 @@ export function SignInCodeInput({ control, onComplete }: { control: Control<{ co
         <TextInput
           ref={ref}
           aria-label={t('account.signIn.codeLabel')}
-          value={value}
+          value={inputValue}
           onChangeText={changeCode}
+          onKeyPress={({ nativeEvent }) => isRefused && nativeEvent.key === 'Backspace' && changeCode('')}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

@@ -1,3 +1,5 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import { advanceTime, createTestApp, pressButton, screen, typeText } from '../../../dev/testing/renderApp';
 
 async function openCodeScreen() {
@@ -24,18 +26,63 @@ test('a code typed in Arabic digits is sent as Latin digits', async () => {
   expect(api.listRequests('POST /auth/verify')[0].body).toEqual({ email: 'mona@example.com', code: '042917' });
 });
 
-test('a wrong code is explained beside the field and stays typed', async () => {
+async function typeWrongCode() {
   const { api } = await openCodeScreen();
   api.failRoute('POST /auth/verify', {
     status: 401,
     code: 'wrong_sign_in_code',
     fields: { code: 'wrong_sign_in_code' },
   });
-
   await typeText('Sign-in code', '111111');
+  api.restoreRoute('POST /auth/verify');
+}
+
+const appendToCode = (text: string) =>
+  typeText('Sign-in code', screen.getByLabelText('Sign-in code').props.value + text);
+
+const listShownDigits = () =>
+  screen.queryAllByText(/^\d$/, { includeHiddenElements: true }).map(({ props }) => props.children);
+
+test('a wrong code is explained beside the field and stays shown', async () => {
+  await typeWrongCode();
 
   expect(await screen.findByRole('alert', { name: /That code is not right/ })).toBeOnTheScreen();
   expect(screen.queryByTestId('toast')).toBeNull();
+  expect(listShownDigits()).toEqual([...'111111']);
+});
+
+test('a digit typed after a wrong code starts a new code', async () => {
+  await typeWrongCode();
+
+  await appendToCode('4');
+
+  expect(listShownDigits()).toEqual(['4']);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('Backspace clears a wrong code', async () => {
+  await typeWrongCode();
+
+  fireEvent(screen.getByLabelText('Sign-in code'), 'keyPress', { nativeEvent: { key: 'Backspace' } });
+  await advanceTime(50);
+
+  expect(listShownDigits()).toEqual([]);
+});
+
+test('a code pasted after a wrong code signs in', async () => {
+  await typeWrongCode();
+
+  await appendToCode('042917');
+
+  expect(await screen.findByText(/Good evening,\sMona/)).toBeOnTheScreen();
+});
+
+test('a code that cannot be sent stays typed', async () => {
+  const { api } = await openCodeScreen();
+  api.failRoute('POST /auth/verify', 'unreachable');
+
+  await typeText('Sign-in code', '111111');
+
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('111111');
 });
 
@@ -46,6 +93,17 @@ test('a code that cannot be sent is reported in a toast', async () => {
   await typeText('Sign-in code', '111111');
 
   expect(await screen.findByTestId('toast')).toHaveTextContent(/Could not reach the server/);
+});
+
+test('a toast that has timed out is hidden from screen readers', async () => {
+  const { api } = await openCodeScreen();
+  api.failRoute('POST /auth/verify', 'unreachable');
+  await typeText('Sign-in code', '111111');
+  await screen.findByTestId('toast');
+
+  await advanceTime(6_000);
+
+  expect(screen.queryByTestId('toast')).toBeNull();
 });
 
 test('a new code can be sent after a minute', async () => {
