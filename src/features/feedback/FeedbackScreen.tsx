@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ComponentRef, useRef, useState } from 'react';
+import { type ComponentRef, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardEvents } from 'react-native-keyboard-controller';
 
 import type { Feedback } from '@/api/services/feedback';
 import { AppText } from '@/components/AppText/AppText';
@@ -83,6 +83,12 @@ function Thread({ feedback, onRefresh }: { feedback: Feedback; onRefresh(): Prom
   const shownReplyCount = useRef(0);
   const { id, type, status, replies, ownerId } = feedback;
   const isClosed = status === 'closed';
+
+  // The scroll view makes room for the keyboard, but does not scroll for the composer, which is outside it.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => scrollView.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
 
   function revealNewReply() {
     if (replies.length > shownReplyCount.current) scrollView.current?.scrollToEnd();

@@ -37,8 +37,8 @@ export function ReplyComposer({ feedbackId }: { feedbackId: string }) {
             aria-label={t('feedback.reply')}
             placeholder={t('feedback.reply')}
             value={field.value}
-            onChangeText={field.onChange}
-            readOnly={isSubmitting}
+            // Not readOnly, which takes the focus away and so closes the keyboard.
+            onChangeText={isSubmitting ? undefined : field.onChange}
             style={styles.input}
           />
         </View>

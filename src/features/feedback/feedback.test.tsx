@@ -1,3 +1,6 @@
+import { ScrollView } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+
 import type { Feedback } from '@/api/services/feedback';
 
 import { buildFeedback, buildReply } from '../../../dev/api/resources/feedback';
@@ -44,6 +47,29 @@ test('a sent reply joins the thread and empties the input', async () => {
 
   expect(await screen.findByText('It is still dark.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('');
+});
+
+test('the input stays enabled while a reply is sent', async () => {
+  const { api } = await openWithFeedback('/feedback/f1');
+  await screen.findByLabelText('Write a reply');
+  api.holdResponses();
+
+  await sendReply('It is still dark.');
+
+  expect(screen.getByLabelText('Write a reply')).not.toHaveProp('readOnly', true);
+});
+
+test('the thread scrolls to its end when the keyboard shows', async () => {
+  await openWithFeedback('/feedback/f1', { replies: [buildReply()] });
+  await screen.findByLabelText('Write a reply');
+  const [, listener] = jest
+    .mocked(KeyboardEvents.addListener)
+    .mock.calls.findLast(([name]) => name === 'keyboardDidShow')!;
+  const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+  listener(KeyboardController.state());
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 test('each reply has its own idempotency key', async () => {
