@@ -87,5 +87,9 @@ captureScreen('staff-registrations-reject', {
   login: 'staff',
   prepare: (page, { staff }) => page.getByRole('button', { name: staff.reject }).first().click(),
 });
+captureScreen('staff-more-tabs', {
+  login: 'staff',
+  prepare: (page, { staff }) => getButton(page, staff.moreTabs).click(),
+});
 captureScreen('staff-menu', { login: 'staff', path: '/staff/menu' });
 captureScreen('staff-new-employee', { login: 'staff', path: '/staff/people/new' });

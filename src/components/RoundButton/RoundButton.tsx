@@ -12,6 +12,7 @@ function getVariants({ field, text, tones }: Palette) {
     plain: { fill: brand.transparent, icon: tones.neutral.color },
     onBand: { fill: brand.white, icon: brand.blue },
     overlay: { fill: brand.overlay, icon: brand.white },
+    navy: { fill: brand.navy, icon: brand.white },
     yellow: { fill: brand.yellow, icon: brand.navy },
   };
 }

@@ -34,15 +34,24 @@ export function ConsoleTabBar({ state, navigation }: BottomTabBarProps) {
   const activeName = state.routes[state.index]!.name;
   const scrollView = useRef<ScrollView>(null);
   const [tabWidths, setTabWidths] = useState<TabWidths>({});
-  const scrollOffset = Math.max(0, getTabCenter(activeName, tabWidths) - useWindowDimensions().width / 2);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const { width } = useWindowDimensions();
+  const activeTabOffset = Math.max(0, getTabCenter(activeName, tabWidths) - width / 2);
+  const remainingWidth = isRtl() ? scrollOffset : contentWidth - width - scrollOffset;
   const rowDirection = isRtl() && styles.reversed;
   const menuButton = (
     <RoundButton icon="menu" variant="overlay" label={t('staff.menu')} onPress={() => router.push('/staff/menu')} />
   );
 
   useEffect(() => {
-    scrollView.current?.scrollTo({ x: scrollOffset, animated: false });
-  }, [scrollOffset]);
+    scrollView.current?.scrollTo({ x: activeTabOffset, animated: false });
+  }, [activeTabOffset]);
+
+  function scrollForward() {
+    const distance = Math.min(remainingWidth, width - 2 * sizes.touchTarget);
+    scrollView.current?.scrollTo({ x: scrollOffset + (isRtl() ? -distance : distance) });
+  }
 
   return (
     <View style={styles.bar}>
@@ -52,6 +61,9 @@ export function ConsoleTabBar({ state, navigation }: BottomTabBarProps) {
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(newWidth) => setContentWidth(newWidth)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={16}
         style={LTR_STYLE}
         contentContainerStyle={[styles.tabs, rowDirection]}
       >
@@ -76,6 +88,11 @@ export function ConsoleTabBar({ state, navigation }: BottomTabBarProps) {
           </TouchableRipple>
         ))}
       </ScrollView>
+      {remainingWidth > spacing.lg && (
+        <View style={styles.forwardButton}>
+          <RoundButton icon="chevron-forward" variant="navy" label={t('staff.moreTabs')} onPress={scrollForward} />
+        </View>
+      )}
     </View>
   );
 }
@@ -83,6 +100,7 @@ export function ConsoleTabBar({ state, navigation }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: brand.navy },
   tabs: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  forwardButton: { position: 'absolute', end: 0, bottom: 0, backgroundColor: brand.navy },
   reversed: { flexDirection: 'row-reverse' },
   tab: {
     minHeight: sizes.touchTarget,

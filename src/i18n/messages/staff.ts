@@ -4,6 +4,7 @@ export const staff = defineMessages(
   {
     title: 'Management',
     menu: 'Menu',
+    moreTabs: 'More tabs',
     tabs: {
       registrations: 'Registrations',
       maintenance: 'Maintenance queue',
@@ -55,6 +56,7 @@ export const staff = defineMessages(
   {
     title: 'الإدارة',
     menu: 'القائمة',
+    moreTabs: 'المزيد من الأقسام',
     tabs: {
       registrations: 'طلبات التسجيل',
       maintenance: 'طلبات الصيانة',
