@@ -19,5 +19,6 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: './acceptance', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: './screenshots', testMatch: '*.screens.ts' },
+    { name: 'benchmarks', testDir: './benchmarks', testMatch: '*.benchmark.ts' },
   ],
 });

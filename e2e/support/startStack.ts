@@ -64,7 +64,7 @@ export default async function startStack() {
     EMAIL_URL: `smtp://${HOST}:${mailPort}`,
     GEERAN_DATA_DIRECTORY: dataDirectory,
   });
-  runManagementCommand(env, 'prepare_database');
+  runManagementCommand(env, 'prepare_database', '--scale', process.env.COMPOUND_SCALE ?? '0');
   const tokens = JSON.parse(runManagementCommand(env, 'print_tokens'));
 
   const processes = listServerCommands({ host: HOST, apiPort, socketPort }).map(({ command }) =>
