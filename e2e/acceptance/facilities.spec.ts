@@ -1,6 +1,6 @@
 import { callApi, createOwner } from '../support/api';
 import { bookTomorrow, chooseDay, createFacility } from '../support/facilities';
-import { expect, getButton, getText, test } from '../support/fixtures';
+import { expect, getButton, getField, getText, test } from '../support/fixtures';
 import { getSampleToken } from '../support/stack';
 
 test('check 9: a slot with 18 of 20 booked refuses 3 guests and takes 2', async ({ openApp }) => {
