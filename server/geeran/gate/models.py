@@ -45,12 +45,15 @@ class GatePass(models.Model):
     secret = models.TextField()
     last_entry_at = models.DateTimeField(null=True)
     is_inside = models.BooleanField(default=False)
+    # The tenant's current pass, once new lease dates have replaced this one.
+    replaced_by = models.ForeignKey("self", models.PROTECT, null=True, related_name="replaced_passes", db_index=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
         indexes = [
             models.Index(fields=["unit", "kind", "-created_at"], name="pass_by_unit"),
             models.Index(fields=["kind"], condition=models.Q(is_inside=True), name="pass_inside"),
+            models.Index(fields=["replaced_by"], condition=models.Q(replaced_by__isnull=False), name="pass_replaced"),
         ]
         constraints = [
             models.UniqueConstraint(

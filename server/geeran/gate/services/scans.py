@@ -71,6 +71,13 @@ def find_window_denial(gate_pass: GatePass, code_expires_at: datetime | None) ->
     return None
 
 
+def get_current_pass(gate_pass: GatePass) -> GatePass:
+    """The scan of a replaced pass belongs to its replacement, so that an exit or a revocation reaches the tenant."""
+    if gate_pass.kind == PassKind.TENANT and gate_pass.status == PassStatus.REVOKED:
+        return find_one(SCANNED_PASSES.filter(replaced_passes=gate_pass)) or gate_pass
+    return gate_pass
+
+
 def log_invalid_code(*, guard: User, method: ScanMethod) -> GateEvent:
     return GateEvent.objects.create(
         guard=guard, guard_name=guard.full_name, method=method, reason=DenialReason.INVALID_CODE
@@ -83,7 +90,7 @@ def log_scan(*, guard: User, method: ScanMethod, gate_pass: GatePass, code_expir
         guard_name=guard.full_name,
         method=method,
         reason=find_status_denial(gate_pass) or find_window_denial(gate_pass, code_expires_at),
-        gate_pass=gate_pass,
+        gate_pass=get_current_pass(gate_pass),
         unit=gate_pass.unit,
         holder_kind=gate_pass.kind,
         holder_name=gate_pass.issuer.full_name if gate_pass.kind == PassKind.OWNER else gate_pass.holder_name,
@@ -154,21 +161,12 @@ def record_entry(event: GateEvent, gate_pass: GatePass) -> None:
     event.save(update_fields=["reason", "direction"])
 
 
-def clear_inside_flag(event: GateEvent, gate_pass: GatePass) -> None:
-    passes = GatePass.objects.filter(id=gate_pass.id)
-    if gate_pass.kind == PassKind.TENANT:
-        # reissue_pass copies last_entry_at, so this matches the old and the new pass of a tenant who is inside.
-        passes = GatePass.objects.filter(
-            unit=event.unit, kind=PassKind.TENANT, last_entry_at__in=passes.values("last_entry_at")
-        )
-    passes.update(is_inside=False)
-
-
 def record_exit(event: GateEvent, gate_pass: GatePass) -> None:
     if event.can_record_exit:
         event.direction = Direction.OUT
         event.save(update_fields=["direction"])
-        clear_inside_flag(event, gate_pass)
+        gate_pass.is_inside = False
+        gate_pass.save(update_fields=["is_inside"])
 
 
 def record_direction(*, guard: User, event_id: UUID | str, direction: Direction) -> GateEvent:

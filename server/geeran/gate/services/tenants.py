@@ -43,7 +43,7 @@ def create_tenant(*, owner: User, unit_id: UUID, name: str, phone: str, lease_st
 
 
 def reissue_pass(gate_pass: GatePass) -> GatePass:
-    """Return a copy of `gate_pass` with a new ID and secret, which takes over its movements. Revoke the original."""
+    """Return a copy of `gate_pass` with a new ID and secret, which takes over its events. Revoke the original."""
     new_pass = GatePass.objects.create(
         id=generate_pass_id(),
         secret=generate_pass_secret(),
@@ -57,9 +57,9 @@ def reissue_pass(gate_pass: GatePass) -> GatePass:
         last_entry_at=gate_pass.last_entry_at,
         is_inside=gate_pass.is_inside,
     )
-    # A scan with no direction stays behind, so that it cannot be recorded as an entry on the new pass.
-    gate_pass.events.exclude(direction=None).update(gate_pass=new_pass)
-    GatePass.objects.filter(id=gate_pass.id).update(status=PassStatus.REVOKED)
+    gate_pass.events.update(gate_pass=new_pass)
+    gate_pass.replaced_passes.update(replaced_by=new_pass)
+    GatePass.objects.filter(id=gate_pass.id).update(status=PassStatus.REVOKED, is_inside=False, replaced_by=new_pass)
     return new_pass
 
 

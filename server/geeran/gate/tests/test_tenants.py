@@ -78,6 +78,21 @@ def test_exit_on_either_code_applies_to_both(owner_client, guard_client, tenant,
     assert [scan_pass(guard_client, gate_pass)["isInside"] for gate_pass in passes.values()] == [False, False]
 
 
+def test_revoking_from_a_scan_of_the_first_code_stops_the_latest(owner_client, guard_client, staff_client, tenant):
+    owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)})
+    latest_tenant = owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(90)}).json()
+
+    staff_client.post(f"/gate-events/{scan_pass(guard_client, tenant['gatePass'])['id']}/revoke-pass")
+
+    assert scan_pass(guard_client, latest_tenant["gatePass"])["reason"] == "revoked"
+
+
+def test_earlier_code_cannot_be_recorded_as_an_entry(owner_client, guard_client, tenant):
+    owner_client.patch(f"/tenants/{tenant['id']}", {"leaseEnd": format_date(60)})
+
+    assert get_refusal(scan_and_record(guard_client, tenant["gatePass"])) == (409, "revoked")
+
+
 def test_exit_leaves_another_tenant_of_the_unit_inside(owner_client, guard_client, unit, tenant):
     other_tenant = create_tenant(owner_client, unit)
     scan_and_record(guard_client, other_tenant["gatePass"])
