@@ -25,6 +25,13 @@ def test_second_page_continues_within_a_building(staff_client):
     assert [unit["number"] for unit in get_results(second_page)] == ["21", "22"]
 
 
+@pytest.mark.parametrize("search", ["TW-9 3 A", "tw 9 3a", "TW9 03"])
+def test_search_accepts_the_spellings_that_forms_accept(staff_client, search):
+    UnitFactory(building="TW9", number="3A")
+
+    assert list_labels(staff_client, search=search) == ["TW9 · 3A"]
+
+
 @pytest.mark.parametrize("search", ["c7 ٣", "c-7 3", "dina", "lotfy"])
 def test_search_matches_address_owner_or_contact(staff_client, search):
     create_owner(UnitFactory(building="C7", number="3", contact_name="Samir Lotfy"), full_name="Dina Samir")

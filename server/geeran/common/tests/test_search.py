@@ -30,6 +30,13 @@ def test_two_characters_do_not_match_inside_a_word(user):
     assert search_users("ay") == []
 
 
+@pytest.mark.parametrize("name", ["Mona (El Sayed)", "Mona\nEl Sayed", "Mona/El Sayed"])
+def test_word_starts_after_punctuation(db, name):
+    user = UserFactory(full_name=name)
+
+    assert search_users("el") == [user]
+
+
 @pytest.mark.parametrize("text", ["010 0123 45 67", "+20 100 123 4567", "0020-100-123-4567", "٠١٠٠١٢", "4567"])
 def test_phone_matches_in_any_spelling(user, text):
     assert search_users(text) == [user]
