@@ -8,7 +8,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from geeran.accounts.models import Role, User
+from geeran.accounts.models import Role, User, UserStatus
 from geeran.common.compound_time import get_compound_today
 from geeran.common.errors import CommonReason, RefusalError
 from geeran.maintenance.models import (
@@ -177,7 +177,7 @@ def anonymize_requests(*, requests: QuerySet[MaintenanceRequest]) -> None:
 
 
 def transfer_open_requests(*, request_ids: Collection[UUID]) -> None:
-    """Give each open request to a remaining owner of its unit, so that staff have someone to call."""
+    """Give each open request to an approved owner of its unit, so that staff have someone to call."""
     for request in MaintenanceRequest.objects.filter(id__in=request_ids, status__in=OPEN_STATUSES):
-        request.owner_id = next(iter(list_reader_ids(request)), None)
+        request.owner = User.objects.filter(id__in=list_reader_ids(request), status=UserStatus.APPROVED).first()
         request.save(update_fields=["owner"])

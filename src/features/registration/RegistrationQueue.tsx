@@ -76,6 +76,7 @@ export function RegistrationQueue() {
       )}
       {registrationToReject && (
         <ReasonSheet
+          recordId={registrationToReject.id}
           title={t('staff.registrations.rejectTitle', { name: isolateName(registrationToReject.fullName) })}
           hint={t('staff.registrations.rejectHint')}
           confirmLabel={t('staff.reject')}

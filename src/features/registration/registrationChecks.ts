@@ -6,7 +6,7 @@ export function hasPhoneMismatch({ unit, isPhoneMatching }: Registration): boole
   return Boolean(unit?.contactPhone) && !isPhoneMatching;
 }
 
-/** What staff confirm before approving. Undefined when the compound's records raise no doubt. */
+/** What staff confirm before approving. Undefined when no warning applies. */
 export function findApprovalWarning(registration: Registration): ApprovalWarning | undefined {
   if (!registration.isUnitOnRecord) return 'newUnit';
   if (registration.ownerNames?.length) return 'coOwner';

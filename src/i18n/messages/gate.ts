@@ -115,7 +115,7 @@ export const gate = defineMessages(
       tapForFullScreen: 'اضغط لملء الشاشة',
       openFullScreen: 'عرض تصريحي بملء الشاشة',
       unavailable: 'يحتاج تصريحك إلى اتصال للحصول على رمز جديد.',
-      askGuard: 'عند البوابة، اطلب من فرد الأمن دخولًا يدويًا.',
+      askGuard: 'عند البوابة، اطلب من فرد الأمن تسجيل دخولك يدويًا.',
       instruction: 'وجّه الرمز إلى هاتف فرد الأمن.',
     },
     permits: {
@@ -164,7 +164,7 @@ export const gate = defineMessages(
       leaseUntil: 'حتى {{date}}',
       newCodeHint: 'تغيير التواريخ يستبدل الرمز ورقم التصريح. شارك التصريح من جديد بعد الحفظ.',
       newPassNote: 'لم يعد التصريح السابق يسمح بالدخول. أرسل هذا التصريح إلى {{name}}.',
-      shareNewPass: 'مشاركة الجديد',
+      shareNewPass: 'مشاركة التصريح',
       remove: 'حذف',
       removeTitle: 'حذف هذا المستأجر؟',
       removeMessage: 'سيتوقف تصريح {{name}} فورًا.',

@@ -54,11 +54,15 @@ function WindowFields({ form }: { form: SubmitForm<z.infer<typeof permitSchema>>
   const today = now.startOf('day');
   const endHint = isMidnight(validTo) ? 'gate.permits.midnightHint' : 'gate.permits.windowHint';
   const previousStart = useRef(validFrom);
+  // The last end that the form set. Any other end was chosen by the owner.
+  const suggestedEnd = useRef(validTo);
 
   useEffect(() => {
     if (validFrom === previousStart.current) return;
     const movedEnd = getMovedEnd({ validFrom: previousStart.current, validTo }, validFrom);
     previousStart.current = validFrom;
+    if (validTo !== suggestedEnd.current && validTo > validFrom) return;
+    suggestedEnd.current = movedEnd;
     form.setValue('validTo', movedEnd, { shouldValidate: true });
   }, [form, validFrom, validTo]);
 
@@ -68,6 +72,7 @@ function WindowFields({ form }: { form: SubmitForm<z.infer<typeof permitSchema>>
     setPresetTime(now);
     // A preset has its own end, which must not move.
     previousStart.current = window.validFrom;
+    suggestedEnd.current = window.validTo;
     form.setValue('validFrom', window.validFrom, { shouldValidate: true });
     form.setValue('validTo', window.validTo, { shouldValidate: true });
   }

@@ -118,15 +118,28 @@ test('a heading separates earlier permits from those that are active or inside',
   expect(labels.map(({ props }) => props.children)).toEqual(['Inside', 'Active', 'Earlier', 'Revoked', 'Used']);
 });
 
+async function pickDay(buttonName: RegExp, day: string) {
+  await pressButton(buttonName);
+  fireEvent(screen.getByTestId('date-time-picker'), 'pick', parseWallTime(day));
+  await advanceTime(50);
+}
+
 test('moving the start to a later day moves the end and clears the preset', async () => {
   await fillPermitForm();
 
-  await pressButton(/^From: date/);
-  fireEvent(screen.getByTestId('date-time-picker'), 'pick', parseWallTime('2027-01-14'));
-  await advanceTime(50);
+  await pickDay(/^From: date/, '2027-01-14');
 
   expect(screen.getByText(/^Ends Thu 14 Jan, midnight/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Today' })).not.toBeChecked();
+});
+
+test('moving the start keeps a later end that the owner chose', async () => {
+  await fillPermitForm();
+  await pickDay(/^Until: date/, '2027-01-13');
+
+  await pickDay(/^From: date/, '2027-01-11');
+
+  expect(screen.getByText(/^Ends Tue 12 Jan, midnight/)).toBeOnTheScreen();
 });
 
 test('a chosen preset stays selected while the clock advances', async () => {
