@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { callApi, createOwner } from '../support/api';
 import { chooseDay } from '../support/facilities';
-import { getButton } from '../support/fixtures';
+import { getButton, getField } from '../support/fixtures';
 
 import { breakRoute, captureScreen, type Messages } from './captureScreen';
 
@@ -14,10 +14,10 @@ const createOwnerToken = async () => (await createOwner()).token;
 const bookingPath = findFacilityPath('Aqua park', '/facilities/{id}');
 const schedulePath = findFacilityPath('Aqua park', '/staff/facilities/{id}');
 
-async function chooseSlot(page: Page, { common, facilities }: Messages, daysAhead: number) {
+async function chooseSlot(page: Page, { facilities }: Messages, daysAhead: number) {
   await chooseDay(page, daysAhead);
   await page.getByRole('radio', { name: /^15:00/ }).click();
-  await getButton(page, common.increase.replace('{{label}}', facilities.guests)).click();
+  await getField(page, facilities.guests).fill('2');
 }
 
 captureScreen('facilities', { login: 'owner', path: '/facilities' });

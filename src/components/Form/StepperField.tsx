@@ -1,6 +1,7 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -29,6 +30,9 @@ export function StepperField<Values extends FieldValues>({
 }: StepperFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
   const count: number = field.value;
+  const hasLargeText = useHasLargeText();
+  // Large text leaves room for the input or the buttons, but not for both.
+  const hasButtons = !(isTypeable && hasLargeText);
 
   return (
     <FieldFrame error={fieldState.error?.message}>
@@ -41,13 +45,15 @@ export function StepperField<Values extends FieldValues>({
             </AppText>
           ) : null}
         </Column>
-        <RoundButton
-          icon="remove"
-          variant="neutral"
-          label={t('common.decrease', { label })}
-          isDisabled={count <= min}
-          onPress={() => field.onChange(count - 1)}
-        />
+        {hasButtons && (
+          <RoundButton
+            icon="remove"
+            variant="neutral"
+            label={t('common.decrease', { label })}
+            isDisabled={count <= min}
+            onPress={() => field.onChange(count - 1)}
+          />
+        )}
         {isTypeable ? (
           <CountInput
             label={label}
@@ -62,12 +68,14 @@ export function StepperField<Values extends FieldValues>({
             {count}
           </AppText>
         )}
-        <RoundButton
-          icon="add"
-          label={t('common.increase', { label })}
-          isDisabled={count >= max}
-          onPress={() => field.onChange(count + 1)}
-        />
+        {hasButtons && (
+          <RoundButton
+            icon="add"
+            label={t('common.increase', { label })}
+            isDisabled={count >= max}
+            onPress={() => field.onChange(count + 1)}
+          />
+        )}
       </Row>
     </FieldFrame>
   );
