@@ -1,9 +1,10 @@
 import { convertDigits } from './text';
 
-/** Stops before the punctuation that ends its sentence. */
-const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>"]*[^\s<>"'.,;:!?)\]”»،؛؟]/;
-/** A mobile number or a landline. The exact lengths keep dates, times and amounts from matching. */
-const EGYPTIAN_PHONE = /(?:\+20 ?|\b0)(?:1(?:[ -]?\d){9}|[2-9](?:[ -]?\d){7,8})(?!:?\d)/;
+/** Stops before a direction mark, and before the punctuation that ends its sentence. */
+const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>"\u200e\u200f]*[^\s<>"\u200e\u200f'.,;:!?)\]”»،؛؟]/;
+/** A mobile number, an Alexandria landline or another landline, unless it starts like the date 05-02-2027. */
+const EGYPTIAN_PHONE =
+  /(?:\+20 ?|\b0)(?!\d-\d\d?-\d{4})(?:1(?:[ -]?\d){9}|3(?:[ -]?\d){7}|[24-9](?:[ -]?\d){8})(?!:?\d)/;
 const INTERNATIONAL_PHONE = /\+\d(?:[ -]?\d){7,14}/;
 const LINK = new RegExp(`(${WEB_ADDRESS.source})|${EGYPTIAN_PHONE.source}|${INTERNATIONAL_PHONE.source}`, 'gi');
 

@@ -10,7 +10,7 @@ interface IconTileProps {
   tone?: Tone;
   size?: number;
   isRound?: boolean;
-  /** By default a square tile, which leads a row, leaves its width to large text. */
+  /** By default a square tile, which leads a row, is omitted when the text is large. */
   isAlwaysShown?: boolean;
 }
 

@@ -20,7 +20,7 @@ export function InitialsAvatar({ name, size = sizes.touchTarget, isOnBand }: Ini
   const color = isOnBand ? brand.navy : primary.color;
   const backgroundColor = isOnBand ? brand.white : primary.tint;
 
-  // Like an IconTile, it leaves its width to a row's large text.
+  // Like an IconTile, it is omitted from a row with large text.
   if (hasLargeText && isInRow) return null;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
