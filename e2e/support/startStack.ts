@@ -43,7 +43,7 @@ async function waitForPort(port: number): Promise<void> {
 }
 
 function buildPreview(): void {
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY], {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
