@@ -16,6 +16,7 @@ import {
   runManagementCommand,
   SERVER_DIRECTORY,
 } from '../../dev/scripts/serverProcesses';
+import { TEST_LOGINS } from '../../dev/testLogins';
 
 import type { Stack } from './stack';
 
@@ -65,7 +66,8 @@ export default async function startStack() {
     GEERAN_DATA_DIRECTORY: dataDirectory,
   });
   runManagementCommand(env, 'prepare_database', '--scale', process.env.COMPOUND_SCALE ?? '0');
-  const tokens = JSON.parse(runManagementCommand(env, 'print_tokens'));
+  const emails = Object.values(TEST_LOGINS).map(({ email }) => email);
+  const tokens = JSON.parse(runManagementCommand(env, 'print_tokens', ...emails));
 
   const processes = listServerCommands({ host: HOST, apiPort, socketPort }).map(({ command }) =>
     spawn(`exec ${command}`, { shell: true, cwd: SERVER_DIRECTORY, env, stdio: ['ignore', 'ignore', 'inherit'] }),
